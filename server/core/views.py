@@ -1,0 +1,38 @@
+from django.db import connection
+from django.http import HttpRequest, JsonResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from core.openapi import describe_errors
+
+
+class HealthSerializer(serializers.Serializer):
+    status = serializers.ChoiceField(["ok"])
+
+
+class HealthView(APIView):
+    authentication_classes = []
+    permission_classes = []
+
+    @extend_schema(operation_id="getHealth", responses={200: HealthSerializer} | describe_errors())
+    def get(self, request: Request) -> Response:
+        """Report readiness. Only PostgreSQL is checked, since backups work without Redis."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
+        return Response({"status": "ok"})
+
+
+def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    detail = "The Host header or the query string is not acceptable."
+    return JsonResponse({"code": "bad_request", "detail": detail}, status=400)
+
+
+def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "not_found", "detail": "No route matches the path."}, status=404)
+
+
+def render_server_error(request: HttpRequest) -> JsonResponse:
+    return JsonResponse({"code": "server_error", "detail": "Internal server error."}, status=500)

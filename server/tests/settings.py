@@ -1,0 +1,12 @@
+"""The production settings, with a database and a Redis key prefix unique to this process."""
+
+import os
+
+from tests.support.environment import build_isolated_environment
+
+os.environ.update(build_isolated_environment())
+
+from config.settings import *  # noqa: F403
+from config.settings import DATABASES
+
+DATABASES["default"]["TEST"] = {"NAME": DATABASES["default"]["NAME"]}
