@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { FileStorage } from './FileStorage';
+import type { PagerProps } from './Pager';
+import type { SecureStorage } from './SecureStorage';
+import type { SqlConnection } from './SqlConnection';
+
+export type CoreAdapters = {
+  openDatabase: () => Promise<SqlConnection>;
+  fileStorage: FileStorage;
+  secureStorage: SecureStorage;
+  Pager: ComponentType<PagerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+};
+
+/** Everything that depends on the device. The entry point passes the implementations in. */
+export type Adapters = CoreAdapters;

@@ -1,0 +1,68 @@
+import { listSectionBlocks } from '../../db/repositories/blocks';
+import { findRecord } from '../../db/repositories/records';
+import {
+  moveBlock,
+  reorderBlock,
+  type BlockMove,
+  type BlockReorder,
+} from '../../services/blockOrder';
+import { saveBlock, setBlockCaption } from '../../services/blocks';
+import { discardDraft, loadEditableBlock, saveDraft } from '../../services/drafts';
+import type { BlockWrite, EditableBlock } from '../../types/notebook';
+import type { Actor, Block, BlockTarget } from '../../types/records';
+import { notebookApi, RECORD_TAGS, runRead, runService } from '../notebookApi';
+
+export const blockApi = notebookApi.injectEndpoints({
+  endpoints: (build) => ({
+    listBlocks: build.query<Block[], BlockTarget>({
+      queryFn: runRead(listSectionBlocks),
+      providesTags: ['Block', 'BlockContent'],
+    }),
+    getBlock: build.query<Block | null, string>({
+      queryFn: runRead((session, blockId) => findRecord(session, 'block', blockId)),
+      providesTags: ['Block', 'BlockContent'],
+    }),
+    // Without tags or retention: an open editor is never reloaded, and a new one is never stale.
+    getEditableBlock: build.query<EditableBlock, string>({
+      queryFn: runService(loadEditableBlock),
+      keepUnusedDataFor: 0,
+    }),
+    saveBlock: build.mutation<Block, BlockWrite>({
+      queryFn: runService(saveBlock),
+      // A new block can also create the Recovered folder.
+      invalidatesTags: (_block, _error, { baseContentVersion }) =>
+        baseContentVersion === null ? [...RECORD_TAGS, 'Draft'] : ['BlockContent', 'Draft'],
+    }),
+    saveDraft: build.mutation<void, BlockWrite>({
+      queryFn: runService(saveDraft),
+      invalidatesTags: ['Draft'],
+    }),
+    discardDraft: build.mutation<void, string>({
+      queryFn: runService(discardDraft),
+      invalidatesTags: ['Draft'],
+    }),
+    setBlockCaption: build.mutation<Block, { blockId: string; caption: string; actor: Actor }>({
+      queryFn: runService(setBlockCaption),
+      invalidatesTags: ['BlockContent'],
+    }),
+    reorderBlock: build.mutation<void, BlockReorder>({
+      queryFn: runService(reorderBlock),
+      invalidatesTags: ['Block'],
+    }),
+    moveBlock: build.mutation<void, BlockMove>({
+      queryFn: runService(moveBlock),
+      invalidatesTags: ['Block'],
+    }),
+  }),
+});
+
+export const {
+  useListBlocksQuery,
+  useGetBlockQuery,
+  useGetEditableBlockQuery,
+  useSaveBlockMutation,
+  useDiscardDraftMutation,
+  useSetBlockCaptionMutation,
+  useReorderBlockMutation,
+  useMoveBlockMutation,
+} = blockApi;

@@ -1,0 +1,18 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { notebookApi } from './notebookApi';
+import { createPersistedReducer } from './persistence';
+import { settingsSlice } from './settingsSlice';
+import { teacherModeSlice } from './teacherModeSlice';
+
+// A persisted reducer holds its writer in a closure, so each store needs its own.
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
+export function createRootReducer() {
+  return combineReducers({
+    [notebookApi.reducerPath]: notebookApi.reducer,
+    settings: createPersistedReducer('settings', settingsSlice.reducer),
+    teacherMode: teacherModeSlice.reducer,
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
