@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'ref'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+};
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...fieldProps}
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          error={error ?? fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}

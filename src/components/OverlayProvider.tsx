@@ -1,0 +1,61 @@
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+
+import {
+  OverlayContext,
+  type DialogOptions,
+  type MenuOptions,
+  type Overlays,
+  type SnackbarOptions,
+} from '../context/OverlayContext';
+import { ActionMenu } from './ActionMenu';
+import { Dialog } from './Dialog';
+import { PortalHost } from './PortalHost';
+import { Snackbar } from './Snackbar';
+
+type Request<Options> = { key: number; options: Options };
+type DialogRequest = Request<DialogOptions> & { resolve: (actionId: string | null) => void };
+
+/** Hosts every sheet, and the app-wide action menu, dialog and snackbar. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const lastKey = useRef(0);
+  const [menu, setMenu] = useState<Request<MenuOptions> | null>(null);
+  const [snackbar, setSnackbar] = useState<Request<SnackbarOptions> | null>(null);
+  const [dialogQueue, setDialogQueue] = useState<DialogRequest[]>([]);
+  const [dialog] = dialogQueue;
+
+  const overlays = useMemo<Overlays>(
+    () => ({
+      showMenu: (options) => setMenu({ key: ++lastKey.current, options }),
+      showSnackbar: (options) => setSnackbar({ key: ++lastKey.current, options }),
+      showDialog: async (options) => {
+        const actionId = await new Promise<string | null>((resolve) => {
+          const request = { key: ++lastKey.current, options, resolve };
+          setDialogQueue((queue) => [...queue, request]);
+        });
+        return options.actions.find((action) => action.id === actionId)?.id ?? null;
+      },
+    }),
+    [],
+  );
+  const closeSnackbar = useCallback(() => setSnackbar(null), []);
+
+  return (
+    <OverlayContext value={overlays}>
+      <PortalHost>
+        {children}
+        {menu && <ActionMenu key={menu.key} {...menu.options} onClose={() => setMenu(null)} />}
+        {dialog && (
+          <Dialog
+            key={dialog.key}
+            {...dialog.options}
+            onClose={(actionId) => {
+              setDialogQueue((queue) => queue.filter((request) => request !== dialog));
+              dialog.resolve(actionId);
+            }}
+          />
+        )}
+      </PortalHost>
+      {snackbar && <Snackbar key={snackbar.key} {...snackbar.options} onClose={closeSnackbar} />}
+    </OverlayContext>
+  );
+}

@@ -1,0 +1,5 @@
+import { useOverlays, type Overlays } from '../context/OverlayContext';
+
+export function useActionMenu(): Overlays['showMenu'] {
+  return useOverlays().showMenu;
+}

@@ -1,0 +1,5 @@
+import { useOverlays, type Overlays } from '../context/OverlayContext';
+
+export function useSnackbar(): Overlays['showSnackbar'] {
+  return useOverlays().showSnackbar;
+}
