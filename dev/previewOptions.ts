@@ -1,0 +1,8 @@
+const query = new URLSearchParams(window.location.search);
+
+/** The options in the preview's query string. */
+export const previewOptions = {
+  shouldLoadSample: query.get('sample') === '1',
+  isFrameAllowed: query.get('frame') !== '0',
+  apiUrl: query.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
+};

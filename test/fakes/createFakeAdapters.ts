@@ -1,0 +1,12 @@
+import type { Adapters } from '../../src/adapters/Adapters';
+import { createFakeCoreAdapters } from './createFakeCoreAdapters';
+import { FakeSqlite } from './FakeSqlite';
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+export function createFakeAdapters(sqlite = new FakeSqlite()) {
+  const core = createFakeCoreAdapters(sqlite);
+  return {
+    ...core,
+  } satisfies Adapters;
+}
