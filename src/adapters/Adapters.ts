@@ -5,6 +5,7 @@ import type { FileStorage } from './FileStorage';
 import type { PagerProps } from './Pager';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlConnection } from './SqlConnection';
+import type { AudioAdapters } from './AudioAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -15,4 +16,4 @@ export type CoreAdapters = {
 };
 
 /** Everything that depends on the device. The entry point passes the implementations in. */
-export type Adapters = CoreAdapters;
+export type Adapters = CoreAdapters & AudioAdapters;

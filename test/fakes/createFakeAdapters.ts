@@ -1,6 +1,7 @@
 import type { Adapters } from '../../src/adapters/Adapters';
 import { createFakeCoreAdapters } from './createFakeCoreAdapters';
 import { FakeSqlite } from './FakeSqlite';
+import { createFakeAudioAdapters } from './createFakeAudioAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -8,5 +9,6 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeAudioAdapters(core),
   } satisfies Adapters;
 }
