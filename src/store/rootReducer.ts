@@ -4,6 +4,7 @@ import { notebookApi } from './notebookApi';
 import { createPersistedReducer } from './persistence';
 import { settingsSlice } from './settingsSlice';
 import { teacherModeSlice } from './teacherModeSlice';
+import { recordingSlice } from './recordingSlice';
 
 // A persisted reducer holds its writer in a closure, so each store needs its own.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
@@ -12,6 +13,7 @@ export function createRootReducer() {
     [notebookApi.reducerPath]: notebookApi.reducer,
     settings: createPersistedReducer('settings', settingsSlice.reducer),
     teacherMode: teacherModeSlice.reducer,
+    [recordingSlice.name]: recordingSlice.reducer,
   });
 }
 
