@@ -5,6 +5,7 @@ import { createPersistedReducer } from './persistence';
 import { settingsSlice } from './settingsSlice';
 import { teacherModeSlice } from './teacherModeSlice';
 import { recordingSlice } from './recordingSlice';
+import { playbackSlice } from './playbackSlice';
 
 // A persisted reducer holds its writer in a closure, so each store needs its own.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
@@ -14,6 +15,7 @@ export function createRootReducer() {
     settings: createPersistedReducer('settings', settingsSlice.reducer),
     teacherMode: teacherModeSlice.reducer,
     [recordingSlice.name]: recordingSlice.reducer,
+    [playbackSlice.name]: playbackSlice.reducer,
   });
 }
 
