@@ -8,10 +8,11 @@ import { addMaintenanceListeners } from './listeners/maintenance';
 import { notebookApi } from './notebookApi';
 import { createRootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
+import { addAudioSessionListeners } from './listeners/audioSession';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const LISTENER_GROUPS = [addMaintenanceListeners];
+const LISTENER_GROUPS = [addMaintenanceListeners, addAudioSessionListeners];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
 export async function createStore(
