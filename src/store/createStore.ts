@@ -9,10 +9,11 @@ import { notebookApi } from './notebookApi';
 import { createRootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 import { addAudioSessionListeners } from './listeners/audioSession';
+import { addRecordingListeners } from './listeners/recording';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const LISTENER_GROUPS = [addMaintenanceListeners, addAudioSessionListeners];
+const LISTENER_GROUPS = [addMaintenanceListeners, addAudioSessionListeners, addRecordingListeners];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
 export async function createStore(
