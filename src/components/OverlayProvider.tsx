@@ -7,21 +7,25 @@ import {
   type Overlays,
   type SnackbarOptions,
 } from '../context/OverlayContext';
+import type { PinPurpose } from '../types/teacherPin';
 import { ActionMenu } from './ActionMenu';
 import { Dialog } from './Dialog';
 import { PortalHost } from './PortalHost';
 import { Snackbar } from './Snackbar';
+import { TeacherPinPrompt } from './teacher/TeacherPinPrompt';
 
 type Request<Options> = { key: number; options: Options };
-type DialogRequest = Request<DialogOptions> & { resolve: (actionId: string | null) => void };
+type Prompt<Options> = Request<Options> & { resolve: (answer: string | null) => void };
 
-/** Hosts every sheet, and the app-wide action menu, dialog and snackbar. */
+/** Hosts every sheet, and the app-wide action menu, dialog, PIN pad and snackbar. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const lastKey = useRef(0);
   const [menu, setMenu] = useState<Request<MenuOptions> | null>(null);
   const [snackbar, setSnackbar] = useState<Request<SnackbarOptions> | null>(null);
-  const [dialogQueue, setDialogQueue] = useState<DialogRequest[]>([]);
+  const [dialogQueue, setDialogQueue] = useState<Prompt<DialogOptions>[]>([]);
+  const [pinQueue, setPinQueue] = useState<Prompt<PinPurpose>[]>([]);
   const [dialog] = dialogQueue;
+  const [pinPrompt] = pinQueue;
 
   const overlays = useMemo<Overlays>(
     () => ({
@@ -34,6 +38,11 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         });
         return options.actions.find((action) => action.id === actionId)?.id ?? null;
       },
+      requestTeacherPin: (purpose) =>
+        new Promise((resolve) => {
+          const request = { key: ++lastKey.current, options: purpose, resolve };
+          setPinQueue((queue) => [...queue, request]);
+        }),
     }),
     [],
   );
@@ -51,6 +60,16 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
             onClose={(actionId) => {
               setDialogQueue((queue) => queue.filter((request) => request !== dialog));
               dialog.resolve(actionId);
+            }}
+          />
+        )}
+        {pinPrompt && (
+          <TeacherPinPrompt
+            key={pinPrompt.key}
+            purpose={pinPrompt.options}
+            onClose={(pin) => {
+              setPinQueue((queue) => queue.filter((request) => request !== pinPrompt));
+              pinPrompt.resolve(pin);
             }}
           />
         )}

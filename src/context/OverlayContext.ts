@@ -1,6 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 
 import type { IconName } from '../config/icons';
+import type { PinPurpose } from '../types/teacherPin';
 
 export type MenuAction = {
   label: string;
@@ -35,6 +36,8 @@ export type Overlays = {
   /** Resolves with the id of the chosen action, or null when the dialog is cancelled. */
   showDialog: <Id extends string>(options: DialogOptions<Id>) => Promise<Id | null>;
   showSnackbar: (options: SnackbarOptions) => void;
+  /** Resolves with the PIN once it is verified, or null when the PIN pad is closed. */
+  requestTeacherPin: (purpose: PinPurpose) => Promise<string | null>;
 };
 
 export type PortalLayer = { id: string; content: ReactNode; isVisible: boolean };

@@ -1,0 +1,35 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useOverlays } from '../context/OverlayContext';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { endTeacherMode, startTeacherMode } from '../store/teacherModeSlice';
+import { useHasTeacherPin } from './useHasTeacherPin';
+import { useLatestRef } from './useLatestRef';
+
+/**
+ * Ends teacher mode when the class closes. An editor keeps the teacher's rights after
+ * backgrounding has ended the mode, so it stays behind the PIN pad until the teacher returns.
+ */
+export function useTeacherModeLifetime(classId: string): void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { requestTeacherPin } = useOverlays();
+  const hasPinRef = useLatestRef(useHasTeacherPin());
+  const interruptedActor = useAppSelector((state) => state.teacherMode.interruptedActor);
+
+  useEffect(() => () => void dispatch(endTeacherMode()), [classId, dispatch]);
+
+  useEffect(() => {
+    if (interruptedActor?.classId !== classId || navigation.isFocused() || !hasPinRef.current) {
+      return;
+    }
+    void requestTeacherPin('resume').then((pin) => {
+      if (pin === null) {
+        navigation.dispatch(StackActions.popTo('Class', { classId }, { merge: true }));
+      } else {
+        dispatch(startTeacherMode(interruptedActor));
+      }
+    });
+  }, [classId, dispatch, hasPinRef, interruptedActor, navigation, requestTeacherPin]);
+}
