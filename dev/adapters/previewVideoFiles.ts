@@ -1,0 +1,41 @@
+import type { VideoFiles } from '../../src/adapters/CameraAdapters';
+
+const POSTER_TIME_SEC = 0.5;
+
+function waitForEvent(video: HTMLVideoElement, eventName: string): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    video.addEventListener(eventName, resolve, { once: true });
+    video.onerror = () => reject(new Error(`Cannot load the video: ${video.error?.message}`));
+  });
+}
+
+async function loadVideoAt(uri: string, timeSec: number): Promise<HTMLVideoElement> {
+  const video = Object.assign(document.createElement('video'), { muted: true, src: uri });
+  await waitForEvent(video, 'loadeddata');
+  video.currentTime = timeSec;
+  await waitForEvent(video, 'seeked');
+  return video;
+}
+
+export const previewVideoFiles: VideoFiles = {
+  recordingMime: 'video/webm',
+
+  async extractFrame(uri) {
+    const video = await loadVideoAt(uri, POSTER_TIME_SEC);
+    const { videoWidth: width, videoHeight: height } = video;
+    const canvas = new OffscreenCanvas(width, height);
+    canvas.getContext('2d')?.drawImage(video, 0, 0);
+    const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+    return { uri: URL.createObjectURL(blob), width, height };
+  },
+
+  // A WebM file from MediaRecorder has no duration until a seek reaches its end.
+  readDurationSec: (uri) =>
+    loadVideoAt(uri, Number.MAX_SAFE_INTEGER).then(
+      ({ duration }) => duration,
+      () => null,
+    ),
+
+  // MediaRecorder keeps its data in memory, so a reload leaves no file.
+  findUndeliveredRecording: async () => null,
+};

@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useGetMediaFileQuery } from '../../store/endpoints/mediaFiles';
+import { Touchable } from '../Touchable';
+import { MissingFileNotice } from './MissingFileNotice';
+
+// A portrait page fits on one screen, and a thin strip stays tall enough to tap.
+const MIN_ASPECT_RATIO = 0.85;
+const MAX_ASPECT_RATIO = 4;
+
+type BlockImageProps = {
+  fileId: string;
+  width: number;
+  height: number;
+  label: string;
+  onPress: () => void;
+  onLongPress: (() => void) | undefined;
+};
+
+/** Shows an image's thumbnail at the card's width. Its height is final before the image loads. */
+export function BlockImage({
+  fileId,
+  width,
+  height,
+  label,
+  onPress,
+  onLongPress,
+}: BlockImageProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { currentData: resolved, isError } = useGetMediaFileQuery(fileId);
+  const [failedUri, setFailedUri] = useState<string>();
+  const uri = resolved?.thumbnailUri ?? resolved?.uri;
+  const isMissing = resolved?.uri === null && resolved.file.state !== 'remote';
+
+  if (isError || isMissing || (uri && uri === failedUri)) {
+    return <MissingFileNotice />;
+  }
+  const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height));
+
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={t('viewer.openHint')}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[styles.frame, { aspectRatio }]}
+      testID="block-image"
+    >
+      {uri && (
+        <Image
+          source={{ uri }}
+          alt=""
+          contentFit="contain"
+          cachePolicy="memory"
+          recyclingKey={fileId}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { width: '100%', backgroundColor: colors.surfaceMuted },
+}));
