@@ -10,10 +10,16 @@ import { createRootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 import { addAudioSessionListeners } from './listeners/audioSession';
 import { addRecordingListeners } from './listeners/recording';
+import { addTeacherPinListeners } from './listeners/teacherPin';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const LISTENER_GROUPS = [addMaintenanceListeners, addAudioSessionListeners, addRecordingListeners];
+const LISTENER_GROUPS = [
+  addMaintenanceListeners,
+  addAudioSessionListeners,
+  addRecordingListeners,
+  addTeacherPinListeners,
+];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
 export async function createStore(
