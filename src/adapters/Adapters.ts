@@ -6,6 +6,7 @@ import type { PagerProps } from './Pager';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlConnection } from './SqlConnection';
 import type { AudioAdapters } from './AudioAdapters';
+import type { CameraAdapters } from './CameraAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -16,4 +17,4 @@ export type CoreAdapters = {
 };
 
 /** Everything that depends on the device. The entry point passes the implementations in. */
-export type Adapters = CoreAdapters & AudioAdapters;
+export type Adapters = CoreAdapters & AudioAdapters & CameraAdapters;

@@ -2,6 +2,7 @@ import type { Adapters } from '../../src/adapters/Adapters';
 import { createFakeCoreAdapters } from './createFakeCoreAdapters';
 import { FakeSqlite } from './FakeSqlite';
 import { createFakeAudioAdapters } from './createFakeAudioAdapters';
+import { createFakeCameraAdapters } from './createFakeCameraAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -9,6 +10,7 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeCameraAdapters(core),
     ...createFakeAudioAdapters(core),
   } satisfies Adapters;
 }
