@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { FoldersScreen } from '../screens/folders/FoldersScreen';
+import type { TabParamList } from '../types/routes';
+import { MainTabBar } from './MainTabBar';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
+    >
+      <Tab.Screen name="Folders" component={FoldersScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
