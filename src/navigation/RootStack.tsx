@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../context/AppThemeContext';
+import { ClassScreen } from '../screens/classes/ClassScreen';
+import { FolderScreen } from '../screens/folders/FolderScreen';
+import { FolderSettingsScreen } from '../screens/folders/FolderSettingsScreen';
+import type { RootParamList } from '../types/routes';
+import { MainTabs } from './MainTabs';
+import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsScreen';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+export function RootStack(): ReactElement {
+  const { isReducedMotion } = useTheme();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isReducedMotion ? 'none' : 'default' }}
+    >
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Folder" component={FolderScreen} />
+      <Stack.Screen name="FolderSettings" component={FolderSettingsScreen} />
+      <Stack.Screen name="Class" component={ClassScreen} />
+      {/* These are cards, because iOS presents a native modal above the app's sheets and dialogs. */}
+      <Stack.Screen name="TeacherPinSettings" component={TeacherPinSettingsScreen} />
+      <Stack.Group
+        screenOptions={{
+          animation: isReducedMotion ? 'none' : 'slide_from_bottom',
+          gestureEnabled: false,
+        }}
+      ></Stack.Group>
+    </Stack.Navigator>
+  );
+}
