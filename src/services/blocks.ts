@@ -1,6 +1,5 @@
 import { dequal } from 'dequal/lite';
 
-import { MAX_CAPTION_LENGTH } from '../config/limits';
 import type { Session } from '../db/database';
 import { getEndPosition } from '../db/repositories/blocks';
 import { deleteDraft } from '../db/repositories/drafts';
@@ -17,7 +16,7 @@ import type { BlockWrite } from '../types/notebook';
 import type { Actor, Block } from '../types/records';
 import { createConflictCopy } from '../utils/conflictCopy';
 import { createId } from '../utils/ids';
-import { createOptionalLineSchema, parseInput } from '../utils/validation';
+import { captionInputSchema, parseInput } from '../utils/validation';
 import { authorizeBlockChange, authorizeNewBlock } from './authorization';
 import { ensureRecoveredClass } from './recoveredFolder';
 import type { ServiceContext } from './ServiceContext';
@@ -38,13 +37,11 @@ export function saveBlock(
   });
 }
 
-export const captionSchema = createOptionalLineSchema(MAX_CAPTION_LENGTH);
-
 export async function setBlockCaption(
   { database, adapters }: ServiceContext,
   { blockId, caption, actor }: { blockId: string; caption: string; actor: Actor },
 ): Promise<Block> {
-  const parsedCaption = parseInput(captionSchema, caption);
+  const captionField = parseInput(captionInputSchema, { caption });
   return database.write(async (session) => {
     const block = await getRecord(session, 'block', blockId);
     await authorizeBlockChange(adapters, block, actor);
@@ -52,7 +49,7 @@ export async function setBlockCaption(
       throw new AppError('invalid_input', `Block ${blockId} is a text block and has no caption`);
     }
     return replaceContent(session, block, {
-      content: { ...block.content, caption: parsedCaption },
+      content: { ...block.content, ...captionField },
       baseContentVersion: block.contentVersion,
     });
   });
@@ -99,7 +96,7 @@ async function replaceContent(
 
 /** Keeps a replaced version in Recently deleted, unless a copy of that version exists. */
 export async function keepConflictCopy(session: Session, losingVersion: Block): Promise<void> {
-  const copy = createConflictCopy(losingVersion, Date.now());
+  const copy = { ...createConflictCopy(losingVersion, Date.now()), writeId: createId() };
   if (!(await findRecord(session, 'block', copy.id))) {
     await storeRecord(session, 'block', copy);
     await markRecordPending(session, { type: 'block', id: copy.id });

@@ -1,8 +1,7 @@
-import { t } from 'i18next';
-
 import type { Session } from '../db/database';
 import { getNextClassNumber } from '../db/repositories/classEntries';
 import { createRecord, findRecord } from '../db/repositories/records';
+import { i18n } from '../i18n';
 import { toCalendarDate } from '../utils/calendarDate';
 import { deriveId } from '../utils/ids';
 import { restoreWithParents } from './restoration';
@@ -16,7 +15,7 @@ export async function ensureRecoveredFolder(session: Session): Promise<string> {
   if (await findRecord(session, 'folder', RECOVERED_FOLDER_ID)) {
     await restoreWithParents(session, { type: 'folder', id: RECOVERED_FOLDER_ID });
   } else {
-    const name = t('notebook.recoveredFolderName');
+    const name = i18n.t('notebook.recoveredFolderName');
     const fields = { name, color: 'slate', speechLanguage: null, teacherLabel: null } as const;
     await createRecord(session, 'folder', fields, RECOVERED_FOLDER_ID);
   }

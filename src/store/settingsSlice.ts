@@ -1,16 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { getLocales } from 'expo-localization';
 
-import { LANGUAGES, type Language } from '../types/records';
+import { getDeviceLanguage } from '../i18n';
 import type { Settings } from '../types/settings';
-
-/** Returns the first of the device's preferred languages that the app has. */
-export function getDeviceLanguage(): Language {
-  const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((language) => language === languageCode),
-  );
-  return supportedLanguages[0] ?? 'en';
-}
 
 export function createDefaultSettings(): Settings {
   return {

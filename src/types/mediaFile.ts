@@ -22,7 +22,7 @@ export type MediaMime = keyof typeof EXTENSIONS_BY_MIME;
 
 /** What the next launch needs to finish a capture that a kill interrupted. */
 export type CaptureRecovery = {
-  kind: 'audio' | 'video';
+  kind: 'audio' | 'photo' | 'video';
   target: BlockTarget;
   actor: Actor;
   /** Where the recorder writes, once that is known. */

@@ -8,6 +8,10 @@ export function isBlockOfKind<Kind extends BlockKind>(
   return block.content.kind === kind;
 }
 
+export function getCaption(content: BlockContent): string | null {
+  return content.kind === 'text' ? null : content.caption;
+}
+
 /** Returns the ids of the files that `content` references, the main file first. */
 export function getFileIds(content: BlockContent): string[] {
   switch (content.kind) {

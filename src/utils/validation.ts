@@ -1,22 +1,27 @@
 import * as v from 'valibot';
 
-import { MAX_CLASS_NUMBER, MAX_CLASS_TITLE_LENGTH, MAX_FOLDER_NAME_LENGTH } from '../config/limits';
+import {
+  MAX_CAPTION_LENGTH,
+  MAX_CLASS_NUMBER,
+  MAX_CLASS_TITLE_LENGTH,
+  MAX_FOLDER_NAME_LENGTH,
+} from '../config/limits';
 import { AppError } from '../types/errors';
 import { FOLDER_COLORS } from '../types/records';
 import { countCharacters, normalizeLine } from './text';
 
-// Forms and services share these schemas. Each issue message is a translation key.
+// Forms and services share these schemas. Each issue message is a key of `notebook.validation`.
 
 function createLineSchema(maxLength: number): v.GenericSchema<string, string> {
   return v.pipe(
     v.string(),
     v.transform(normalizeLine),
-    v.check((line) => countCharacters(line) <= maxLength, 'validation.tooLong'),
+    v.check((line) => countCharacters(line) <= maxLength, 'tooLong'),
   );
 }
 
 export function createRequiredLineSchema(maxLength: number): v.GenericSchema<string, string> {
-  return v.pipe(createLineSchema(maxLength), v.nonEmpty('validation.required'));
+  return v.pipe(createLineSchema(maxLength), v.nonEmpty('required'));
 }
 
 /** A blank line becomes null. */
@@ -39,16 +44,20 @@ export const classInputSchema = v.object({
   number: v.pipe(
     v.string(),
     v.trim(),
-    v.nonEmpty('validation.required'),
-    v.digits('validation.wholeNumber'),
+    v.nonEmpty('required'),
+    v.digits('wholeNumber'),
     v.transform(Number),
-    v.minValue(1, 'validation.numberTooSmall'),
-    v.maxValue(MAX_CLASS_NUMBER, 'validation.numberTooLarge'),
+    v.minValue(1, 'numberTooSmall'),
+    v.maxValue(MAX_CLASS_NUMBER, 'numberTooLarge'),
   ),
   date: v.pipe(v.string(), v.isoDate()),
   title: createOptionalLineSchema(MAX_CLASS_TITLE_LENGTH),
 });
 export type ClassInput = v.InferInput<typeof classInputSchema>;
+
+export const captionInputSchema = v.object({
+  caption: createOptionalLineSchema(MAX_CAPTION_LENGTH),
+});
 
 /** Throws `invalid_input` with the field's path, and without the student's value. */
 export function parseInput<Schema extends v.GenericSchema>(

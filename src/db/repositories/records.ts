@@ -21,7 +21,9 @@ import { setFileReferences } from './mediaFiles';
 
 // The one write path for folders, classes, blocks and agenda items.
 
-export const RECORD_TABLES: Record<RecordType, SQLiteTable & { id: SQLiteColumn }> = {
+type RecordTable = SQLiteTable & { id: SQLiteColumn };
+
+export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   folder: folders,
   classEntry: classEntries,
   block: blocks,
@@ -107,7 +109,7 @@ export async function storeRecord<Type extends RecordType>(
   type: Type,
   record: RecordsByType[Type],
 ): Promise<void> {
-  const table = RECORD_TABLES[type];
+  const table: RecordTable = RECORD_TABLES[type];
   const { id, ...values } = record;
   await session.insert(table).values(record).onConflictDoUpdate({ target: table.id, set: values });
   await session.delete(tombstones).where(eq(tombstones.id, id));

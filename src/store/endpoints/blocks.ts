@@ -45,8 +45,17 @@ export const blockApi = notebookApi.injectEndpoints({
       queryFn: runService(setBlockCaption),
       invalidatesTags: ['BlockContent'],
     }),
-    reorderBlock: build.mutation<void, BlockReorder>({
+    reorderBlock: build.mutation<void, BlockReorder & { target: BlockTarget }>({
       queryFn: runService(reorderBlock),
+      // The list expects the new order in the frame of the drop. A failure reloads the stored one.
+      onQueryStarted({ blockId, toIndex, target }, { dispatch }) {
+        dispatch(
+          blockApi.util.updateQueryData('listBlocks', target, (blocks) => {
+            const fromIndex = blocks.findIndex(({ id }) => id === blockId);
+            blocks.splice(toIndex, 0, ...blocks.splice(fromIndex, 1));
+          }),
+        );
+      },
       invalidatesTags: ['Block'],
     }),
     moveBlock: build.mutation<void, BlockMove>({

@@ -15,7 +15,7 @@ export const {
   useListClassesQuery,
   useGetClassQuery,
   useGetLatestClassQuery,
-  useGetNextClassNumberQuery,
+  useLazyGetNextClassNumberQuery,
   useCreateClassMutation,
   useEditClassMutation,
 } = notebookApi.injectEndpoints({

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '../context/OverlayContext';
+import type { Block } from '../types/records';
+import { getCaption } from '../utils/blockContent';
+import { createId } from '../utils/ids';
+import { useActor } from './useActor';
+import { useCanEditBlock } from './useCanEditBlock';
+import { useRecordRemoval } from './useRecordRemoval';
+
+const EDITOR_ROUTES = {
+  text: 'TextEditor',
+  drawing: 'DrawingEditor',
+  grid: 'GridEditor',
+  photo: null,
+  video: null,
+  audio: null,
+} as const;
+
+type BlockMenuHandlers = {
+  onEditCaption: () => void;
+  onMove: () => void;
+  /** Null for the first block, as `onMoveDown` is for the last. */
+  onMoveUp: (() => void) | null;
+  onMoveDown: (() => void) | null;
+};
+
+/** Returns a function that lists what the current actor can do with the block. */
+export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): () => MenuAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actor = useActor(block.classId);
+  const canEdit = useCanEditBlock(block);
+  const { removeBlock } = useRecordRemoval();
+
+  const { id: blockId, classId, section, content } = block;
+  const target = { classId, section };
+  const isImage = content.kind === 'photo' || content.kind === 'drawing';
+
+  function listViewActions(): (MenuAction | false)[] {
+    // The Teacher section takes new blocks only in teacher mode.
+    const canWriteOver = isImage && (actor.role === 'teacher' || section !== 'teacher');
+    return [
+      canWriteOver && {
+        label: t('notebook.block.writeOver'),
+        icon: 'brush',
+        testID: 'block-menu-write-over',
+        onPress: () =>
+          navigation.navigate('DrawingEditor', {
+            target: actor.role === 'teacher' ? { classId, section: 'teacher' } : target,
+            blockId: createId(),
+            sourceBlockId: blockId,
+          }),
+      },
+      (isImage || content.kind === 'text') && {
+        label: t('notebook.block.enlarge'),
+        icon: 'expand',
+        testID: 'block-menu-enlarge',
+        onPress: () =>
+          isImage
+            ? navigation.navigate('ImageViewer', { blockId })
+            : navigation.navigate('Reader', { target, blockId, startsSpeaking: false }),
+      },
+    ];
+  }
+
+  function listEditActions(): (MenuAction | false)[] {
+    const editorRoute = EDITOR_ROUTES[content.kind];
+    return [
+      editorRoute !== null && {
+        label: t('common.edit'),
+        icon: 'pencil',
+        testID: 'block-menu-edit',
+        onPress: () => navigation.navigate(editorRoute, { target, blockId }),
+      },
+      content.kind !== 'text' && {
+        label: t(getCaption(content) ? 'notebook.block.editCaption' : 'notebook.block.addCaption'),
+        icon: 'chatbox-ellipses',
+        testID: 'block-menu-caption',
+        onPress: handlers.onEditCaption,
+      },
+    ];
+  }
+
+  function listArrangeActions(): (MenuAction | false)[] {
+    return [
+      handlers.onMoveUp !== null && {
+        label: t('notebook.block.moveUp'),
+        icon: 'arrow-up',
+        testID: 'block-menu-move-up',
+        onPress: handlers.onMoveUp,
+      },
+      handlers.onMoveDown !== null && {
+        label: t('notebook.block.moveDown'),
+        icon: 'arrow-down',
+        testID: 'block-menu-move-down',
+        onPress: handlers.onMoveDown,
+      },
+      actor.role === 'student' && {
+        label: t('notebook.block.move'),
+        icon: 'folder-open',
+        testID: 'block-menu-move',
+        onPress: handlers.onMove,
+      },
+      {
+        label: t('common.delete'),
+        icon: 'trash',
+        isDestructive: true,
+        testID: 'block-menu-delete',
+        onPress: () => void removeBlock(block, actor),
+      },
+    ];
+  }
+
+  return () => {
+    const actions = canEdit
+      ? [...listEditActions(), ...listViewActions(), ...listArrangeActions()]
+      : listViewActions();
+    return actions.filter((action) => action !== false);
+  };
+}

@@ -1,0 +1,26 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+
+import { OverlayProvider } from '../components/OverlayProvider';
+import { useTheme } from '../context/AppThemeContext';
+import { RootStack } from './RootStack';
+
+export function NavigationRoot(): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+    const { background, border, primary, surface, text } = colors;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background, border, primary, text, card: surface },
+    };
+  }, [colors, colorScheme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <OverlayProvider>
+        <RootStack />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
