@@ -43,6 +43,8 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "backup.admission.render_refusal",
+    "core.middleware.release_database_connection",
 ]
 
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
@@ -112,6 +114,8 @@ FILE_UPLOAD_DIRECTORY_PERMISSIONS = 0o700
 
 # boto3 reads the credentials, region and endpoint from its own AWS_* variables.
 AWS_STORAGE_BUCKET_NAME = env.str("S3_BUCKET", default="")
+# django-storages reads an object whole, into a temporary file past this size.
+AWS_S3_MAX_MEMORY_SIZE = MIB
 STORAGES = {
     "default": {
         "BACKEND": "storages.backends.s3.S3Storage"

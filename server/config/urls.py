@@ -5,6 +5,7 @@ from core.views import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("backup.urls")),
 ]
 
 handler400 = "core.views.render_bad_request"

@@ -1,6 +1,7 @@
+from collections.abc import Mapping
 from typing import Any
 
-from drf_spectacular.utils import OpenApiResponse
+from drf_spectacular.utils import OpenApiResponse, PolymorphicProxySerializer
 from rest_framework import serializers
 
 Endpoint = tuple[str, str, str, Any]
@@ -37,6 +38,14 @@ def describe_errors(*status_codes: int) -> dict[int, OpenApiResponse]:
         status_code: OpenApiResponse(ErrorSerializer, ERROR_DESCRIPTIONS[status_code])
         for status_code in sorted({*status_codes, 503})
     }
+
+
+def describe_union(
+    component_name: str,
+    discriminator: str,
+    serializer_classes: Mapping[str, type[serializers.Serializer]],
+) -> PolymorphicProxySerializer:
+    return PolymorphicProxySerializer(component_name, dict(serializer_classes), discriminator)
 
 
 def add_head_endpoints(endpoints: list[Endpoint]) -> list[Endpoint]:

@@ -1,0 +1,8 @@
+from django.apps import AppConfig
+
+
+class BackupConfig(AppConfig):
+    name = "backup"
+
+    def ready(self) -> None:
+        import backup.signals  # noqa: F401
