@@ -7,6 +7,7 @@ import type { SecureStorage } from './SecureStorage';
 import type { SqlConnection } from './SqlConnection';
 import type { AudioAdapters } from './AudioAdapters';
 import type { CameraAdapters } from './CameraAdapters';
+import type { DrawingAdapters } from './DrawingAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -17,4 +18,4 @@ export type CoreAdapters = {
 };
 
 /** Everything that depends on the device. The entry point passes the implementations in. */
-export type Adapters = CoreAdapters & AudioAdapters & CameraAdapters;
+export type Adapters = CoreAdapters & AudioAdapters & CameraAdapters & DrawingAdapters;

@@ -3,6 +3,7 @@ import { createFakeCoreAdapters } from './createFakeCoreAdapters';
 import { FakeSqlite } from './FakeSqlite';
 import { createFakeAudioAdapters } from './createFakeAudioAdapters';
 import { createFakeCameraAdapters } from './createFakeCameraAdapters';
+import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -10,6 +11,7 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeDrawingAdapters(),
     ...createFakeCameraAdapters(core),
     ...createFakeAudioAdapters(core),
   } satisfies Adapters;
