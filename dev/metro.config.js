@@ -8,9 +8,8 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 config.resolver.blockList = [config.resolver.blockList, /[\\/](test-results|\.venv)[\\/]/].flat();
 config.resolver.assetExts.push('wasm');
-// sqlite-wasm names one of its workers by a URL without "./", which Metro looks up as a package.
-config.resolver.nodeModulesPaths.push(
-  path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
-);
+// sqlite-wasm names its own worker file without "./", which Metro takes for a package name.
+config.resolver.resolveRequest = (context, moduleName, platform) =>
+  context.resolveRequest(context, moduleName.replace(/^sqlite3-worker1\.mjs$/, './$&'), platform);
 
 module.exports = config;
