@@ -8,6 +8,7 @@ import { FolderSettingsScreen } from '../screens/folders/FolderSettingsScreen';
 import type { RootParamList } from '../types/routes';
 import { MainTabs } from './MainTabs';
 import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsScreen';
+import { AudioRecorderScreen } from '../screens/audio/AudioRecorderScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -28,7 +29,9 @@ export function RootStack(): ReactElement {
           animation: isReducedMotion ? 'none' : 'slide_from_bottom',
           gestureEnabled: false,
         }}
-      ></Stack.Group>
+      >
+        <Stack.Screen name="AudioRecorder" component={AudioRecorderScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
