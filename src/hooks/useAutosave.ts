@@ -93,7 +93,6 @@ export function useAutosave({ params, editable, flushInput }: AutosaveOptions): 
   }
 
   useSaveOnLeave({
-    classId: params.target.classId,
     async save() {
       await flushInput?.();
       await mutex.runExclusive(writeUnsavedContent);

@@ -1,13 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActor, useInitialActor } from './useActor';
 import { useConfirm } from './useConfirm';
 import { useErrorMessage } from './useErrorMessage';
 
 type SaveOnLeaveOptions = {
-  classId: string;
   save: () => Promise<void>;
   onFailure: (error: unknown) => void;
   /** Called when the user chooses to leave after a failure. */
@@ -15,7 +13,7 @@ type SaveOnLeaveOptions = {
 };
 
 /** Holds every way of closing an editor's screen until `save` succeeds or the user discards. */
-export function useSaveOnLeave({ classId, save, onFailure, onDiscard }: SaveOnLeaveOptions): void {
+export function useSaveOnLeave({ save, onFailure, onDiscard }: SaveOnLeaveOptions): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -53,13 +51,4 @@ export function useSaveOnLeave({ classId, save, onFailure, onDiscard }: SaveOnLe
       navigation.dispatch(data.action);
     }
   });
-
-  // The editor writes as the actor that opened it, so it must not outlive teacher mode.
-  const wasOpenedByTeacher = useInitialActor(classId).role === 'teacher';
-  const isTeacherMode = useActor(classId).role === 'teacher';
-  useEffect(() => {
-    if (wasOpenedByTeacher && !isTeacherMode) {
-      navigation.goBack();
-    }
-  }, [wasOpenedByTeacher, isTeacherMode, navigation]);
 }

@@ -7,3 +7,6 @@ export type Paragraph = { type: ParagraphType; spans: TextSpan[] };
 
 /** The document model that stored HTML, plain text, rendering, speech and export derive from. */
 export type RichText = Paragraph[];
+
+export const TEXT_FORMATS = ['bold', 'italic', 'heading', 'bulletList', 'numberedList'] as const;
+export type TextFormat = (typeof TEXT_FORMATS)[number];

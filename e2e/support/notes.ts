@@ -1,0 +1,20 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** The editable element inside pell's page, once it has the focus. */
+export async function findNoteField(page: Page): Promise<Locator> {
+  const field = page.getByTestId('note-editor').contentFrame().getByRole('textbox');
+  await expect(field).toBeFocused();
+  return field;
+}
+
+export async function closeNoteEditor(page: Page) {
+  await page.getByTestId('note-done').click();
+  await page.getByTestId('note-screen').waitFor({ state: 'detached' });
+}
+
+/** Types into the open editor and returns to the class. */
+export async function writeNote(page: Page, text: string) {
+  await findNoteField(page);
+  await page.keyboard.type(text);
+  await closeNoteEditor(page);
+}

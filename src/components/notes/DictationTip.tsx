@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updateSettings } from '../../store/settingsSlice';
+import { Notice } from '../Notice';
+
+/** Points at the keyboard's microphone, until the student dismisses the tip or opens its help. */
+export function DictationTip({ onHelp }: { onHelp: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasSeenTip = useAppSelector((state) => state.settings.hasSeenDictationTip);
+  const dismissTip = () => dispatch(updateSettings({ hasSeenDictationTip: true }));
+
+  function openHelp(): void {
+    dismissTip();
+    onHelp();
+  }
+
+  if (hasSeenTip) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="mic"
+      message={t('notes.dictation.tip')}
+      action={{ label: t('notes.dictation.tipAction'), onPress: openHelp }}
+      onDismiss={dismissTip}
+      testID="dictation-tip"
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { RichTextEditorHandle } from '../../adapters/NotesAdapters';
+import { radius, spacing } from '../../config/tokens';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useNoteEditor } from '../../hooks/useNoteEditor';
+import type { EditableBlock } from '../../types/notebook';
+import type { TextFormat } from '../../types/richText';
+import type { BlockEditorParams } from '../../types/routes';
+import { getToggleActions, type PellAction } from '../../utils/richText/pellPage';
+import { RecordingBar } from '../audio/RecordingBar';
+import { BottomBar } from '../BottomBar';
+import { Screen } from '../Screen';
+import { AutosaveFailureNotice } from './AutosaveFailureNotice';
+import { DictationSheet } from './DictationSheet';
+import { DictationTip } from './DictationTip';
+import { FormatToolbar } from './FormatToolbar';
+import { NoteEditorHeader } from './NoteEditorHeader';
+import { NoteField } from './NoteField';
+
+type NoteEditorProps = { params: BlockEditorParams; editable: EditableBlock };
+
+export function NoteEditor({ params, editable }: NoteEditorProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const editorRef = useRef<RichTextEditorHandle>(null);
+  const { autosave, getHtml, handleInput, handleChange } = useNoteEditor(
+    params,
+    editable,
+    editorRef,
+  );
+  const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
+  const [isDictationHelpOpen, setIsDictationHelpOpen] = useState(false);
+  const { status } = autosave.state;
+
+  function runAction(action: PellAction): void {
+    editorRef.current?.runAction(action);
+  }
+
+  function openDictationHelp(): void {
+    editorRef.current?.blur();
+    setIsDictationHelpOpen(true);
+  }
+
+  return (
+    // The keyboard covers the toolbar's bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
+      <Screen
+        header={
+          <NoteEditorHeader
+            section={params.target.section}
+            status={status}
+            onUndo={() => runAction('undo')}
+            onRedo={() => runAction('redo')}
+          />
+        }
+        footer={
+          <BottomBar>
+            <FormatToolbar
+              activeFormats={activeFormats}
+              onToggle={(format) => getToggleActions(format, activeFormats).forEach(runAction)}
+              onDictationHelp={openDictationHelp}
+            />
+          </BottomBar>
+        }
+        testID="note-screen"
+      >
+        <View style={styles.content}>
+          <View style={styles.page}>
+            <NoteField
+              ref={editorRef}
+              getHtml={getHtml}
+              onInput={handleInput}
+              onChange={handleChange}
+              onFormatsChange={setActiveFormats}
+            />
+          </View>
+          <AutosaveFailureNotice autosave={autosave} />
+          {!editable.block && status === 'unchanged' && <DictationTip onHelp={openDictationHelp} />}
+        </View>
+        <RecordingBar />
+      </Screen>
+      {isDictationHelpOpen && <DictationSheet onClose={() => setIsDictationHelpOpen(false)} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, backgroundColor: colors.surface },
+  content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  page: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
