@@ -3,11 +3,13 @@ import { createPreviewCoreAdapters } from './createPreviewCoreAdapters';
 import { createPreviewAudioAdapters } from './createPreviewAudioAdapters';
 import { createPreviewCameraAdapters } from './createPreviewCameraAdapters';
 import { createPreviewDrawingAdapters } from './createPreviewDrawingAdapters';
+import { createPreviewNotesAdapters } from './createPreviewNotesAdapters';
 
 export function createPreviewAdapters(): Adapters {
   const core = createPreviewCoreAdapters();
   return {
     ...core,
+    ...createPreviewNotesAdapters(),
     ...createPreviewDrawingAdapters(),
     ...createPreviewCameraAdapters(),
     ...createPreviewAudioAdapters(core),

@@ -8,6 +8,7 @@ import type { SqlConnection } from './SqlConnection';
 import type { AudioAdapters } from './AudioAdapters';
 import type { CameraAdapters } from './CameraAdapters';
 import type { DrawingAdapters } from './DrawingAdapters';
+import type { NotesAdapters } from './NotesAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -18,4 +19,8 @@ export type CoreAdapters = {
 };
 
 /** Everything that depends on the device. The entry point passes the implementations in. */
-export type Adapters = CoreAdapters & AudioAdapters & CameraAdapters & DrawingAdapters;
+export type Adapters = CoreAdapters &
+  AudioAdapters &
+  CameraAdapters &
+  DrawingAdapters &
+  NotesAdapters;

@@ -4,6 +4,7 @@ import { FakeSqlite } from './FakeSqlite';
 import { createFakeAudioAdapters } from './createFakeAudioAdapters';
 import { createFakeCameraAdapters } from './createFakeCameraAdapters';
 import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
+import { createFakeNotesAdapters } from './createFakeNotesAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -11,6 +12,7 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeNotesAdapters(),
     ...createFakeDrawingAdapters(),
     ...createFakeCameraAdapters(core),
     ...createFakeAudioAdapters(core),

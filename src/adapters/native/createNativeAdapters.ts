@@ -3,10 +3,12 @@ import { nativeCoreAdapters } from './nativeCoreAdapters';
 import { createNativeAudioAdapters } from './createNativeAudioAdapters';
 import { createNativeCameraAdapters } from './createNativeCameraAdapters';
 import { createNativeDrawingAdapters } from './createNativeDrawingAdapters';
+import { createNativeNotesAdapters } from './createNativeNotesAdapters';
 
 export function createNativeAdapters(): Adapters {
   return {
     ...nativeCoreAdapters,
+    ...createNativeNotesAdapters(),
     ...createNativeDrawingAdapters(),
     ...createNativeCameraAdapters(),
     ...createNativeAudioAdapters(),
