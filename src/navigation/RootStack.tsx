@@ -9,6 +9,7 @@ import type { RootParamList } from '../types/routes';
 import { MainTabs } from './MainTabs';
 import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsScreen';
 import { AudioRecorderScreen } from '../screens/audio/AudioRecorderScreen';
+import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -31,6 +32,7 @@ export function RootStack(): ReactElement {
         }}
       >
         <Stack.Screen name="AudioRecorder" component={AudioRecorderScreen} />
+        <Stack.Screen name="TextEditor" component={TextEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
