@@ -10,6 +10,7 @@ import { MainTabs } from './MainTabs';
 import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsScreen';
 import { AudioRecorderScreen } from '../screens/audio/AudioRecorderScreen';
 import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
+import { ReaderScreen } from '../screens/notes/ReaderScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -33,6 +34,7 @@ export function RootStack(): ReactElement {
       >
         <Stack.Screen name="AudioRecorder" component={AudioRecorderScreen} />
         <Stack.Screen name="TextEditor" component={TextEditorScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
