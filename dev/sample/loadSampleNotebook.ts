@@ -5,6 +5,7 @@ import { createFolder } from '../../src/services/folders';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import type { ClassEntry, FolderColor } from '../../src/types/records';
 import { toCalendarDate } from '../../src/utils/calendarDate';
+import { addSampleNote } from './notes';
 
 /** Creates a folder with one class for each title, oldest first, and returns the last class. */
 async function createSubject(
@@ -17,13 +18,18 @@ async function createSubject(
     const ageInDays = subject.daysSinceLastClass + (subject.titles.length - 1 - index) * 4;
     const date = toCalendarDate(subDays(Date.now(), ageInDays));
     const input = { number: String(index + 1), date, title };
-    classes.push(await createClass(context, { folderId: folder.id, input }));
+    const classEntry = await createClass(context, { folderId: folder.id, input });
+    classes.push(classEntry);
+    if (title && index < subject.titles.length - 1) {
+      const section = index % 2 === 0 ? 'general' : 'summaries';
+      await addSampleNote(context, { classId: classEntry.id, section }, `<h2>${title}</h2>`);
+    }
   }
   return classes.at(-1)!;
 }
 
 export async function loadSampleNotebook(context: ServiceContext): Promise<void> {
-  await createSubject(context, {
+  const maths = await createSubject(context, {
     name: 'Maths',
     color: 'blue',
     daysSinceLastClass: 0,
@@ -36,7 +42,7 @@ export async function loadSampleNotebook(context: ServiceContext): Promise<void>
       'Adding fractions',
     ],
   });
-  await createSubject(context, {
+  const biology = await createSubject(context, {
     name: 'Biology',
     color: 'green',
     daysSinceLastClass: 2,
@@ -48,7 +54,7 @@ export async function loadSampleNotebook(context: ServiceContext): Promise<void>
     daysSinceLastClass: 3,
     titles: ['Ancient Egypt', 'Ancient Greece'],
   });
-  await createSubject(context, {
+  const spanish = await createSubject(context, {
     name: 'Spanish',
     color: 'purple',
     daysSinceLastClass: 1,
@@ -66,4 +72,35 @@ export async function loadSampleNotebook(context: ServiceContext): Promise<void>
     daysSinceLastClass: 6,
     titles: ['Rivers'],
   });
+
+  await fillMathsClass(context, maths.id);
+  await addSampleNote(
+    context,
+    { classId: biology.id, section: 'general' },
+    '<h2>The cell</h2><p>The <b>cell</b> is the smallest part of a living thing. Its nucleus holds the DNA.</p>',
+  );
+  await addSampleNote(
+    context,
+    { classId: spanish.id, section: 'general' },
+    '<p>Un <b>verso</b> es cada línea de un poema. Varios versos forman una <i>estrofa</i>.</p>',
+  );
+}
+
+async function fillMathsClass(context: ServiceContext, classId: string): Promise<void> {
+  const general = { classId, section: 'general' } as const;
+  await addSampleNote(
+    context,
+    general,
+    '<h2>Adding fractions</h2><ul><li>Find a <b>common denominator</b></li><li>Add only the numerators</li></ul>',
+  );
+  await addSampleNote(
+    context,
+    { classId, section: 'summaries' },
+    '<p>A fraction is a part of a whole.</p><p>To add two fractions, first find a common denominator. Then add the numerators and keep the denominator the same.</p>',
+  );
+  await addSampleNote(
+    context,
+    { classId, section: 'teacher' },
+    '<p>Good work on the denominators. Check the carry in exercise 6.</p>',
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '../context/OverlayContext';
 import type { Block } from '../types/records';
+import type { RootScreenProps } from '../types/routes';
 import { getCaption } from '../utils/blockContent';
 import { createId } from '../utils/ids';
 import { useActor } from './useActor';
@@ -29,7 +30,7 @@ type BlockMenuHandlers = {
 /** Returns a function that lists what the current actor can do with the block. */
 export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): () => MenuAction[] {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<'Class'>['navigation']>();
   const actor = useActor(block.classId);
   const canEdit = useCanEditBlock(block);
   const { removeBlock } = useRecordRemoval();
@@ -37,6 +38,16 @@ export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): 
   const { id: blockId, classId, section, content } = block;
   const target = { classId, section };
   const isImage = content.kind === 'photo' || content.kind === 'drawing';
+
+  function writeOverBlock(): void {
+    const drawingSection = actor.role === 'teacher' ? 'teacher' : section;
+    navigation.setParams({ section: drawingSection });
+    navigation.navigate('DrawingEditor', {
+      target: { classId, section: drawingSection },
+      blockId: createId(),
+      sourceBlockId: blockId,
+    });
+  }
 
   function listViewActions(): (MenuAction | false)[] {
     // The Teacher section takes new blocks only in teacher mode.
@@ -46,12 +57,7 @@ export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): 
         label: t('notebook.block.writeOver'),
         icon: 'brush',
         testID: 'block-menu-write-over',
-        onPress: () =>
-          navigation.navigate('DrawingEditor', {
-            target: actor.role === 'teacher' ? { classId, section: 'teacher' } : target,
-            blockId: createId(),
-            sourceBlockId: blockId,
-          }),
+        onPress: writeOverBlock,
       },
       (isImage || content.kind === 'text') && {
         label: t('notebook.block.enlarge'),

@@ -7,15 +7,10 @@ import {
   useRestoreRecordMutation,
 } from '../store/endpoints/deletion';
 import type { FolderSummary } from '../types/notebook';
-import {
-  STUDENT_ACTOR,
-  type Actor,
-  type Block,
-  type ClassEntry,
-  type RecordReference,
-} from '../types/records';
+import { type Actor, type Block, type ClassEntry, type RecordReference } from '../types/records';
 import { useConfirm } from './useConfirm';
 import { useDialog } from './useDialog';
+import { useProtectedAction } from './useProtectedAction';
 import { useShowError } from './useShowError';
 import { useSnackbar } from './useSnackbar';
 
@@ -32,14 +27,14 @@ export function useRecordRemoval(): RecordRemoval {
   const showDialog = useDialog();
   const showError = useShowError();
   const showSnackbar = useSnackbar();
+  const runProtectedAction = useProtectedAction();
   const [deleteRecord] = useDeleteRecordMutation();
   const [purgeRecords] = usePurgeRecordsMutation();
   const [restoreRecord] = useRestoreRecordMutation();
 
   async function runRemoval(remove: (actor: Actor) => Promise<void>): Promise<boolean> {
     try {
-      await remove(STUDENT_ACTOR);
-      return true;
+      return await runProtectedAction(remove);
     } catch (error) {
       showError(error);
       return false;

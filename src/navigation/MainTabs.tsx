@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { RecordingBar } from '../components/audio/RecordingBar';
 import { FoldersScreen } from '../screens/folders/FoldersScreen';
 import type { TabParamList } from '../types/routes';
 import { MainTabBar } from './MainTabBar';
@@ -12,7 +13,12 @@ export function MainTabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
+      tabBar={(tabBarProps) => (
+        <>
+          <RecordingBar />
+          <MainTabBar {...tabBarProps} />
+        </>
+      )}
     >
       <Tab.Screen name="Folders" component={FoldersScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

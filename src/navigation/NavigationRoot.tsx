@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
+import { AudioNotices } from '../components/audio/AudioNotices';
 import { OverlayProvider } from '../components/OverlayProvider';
 import { useTheme } from '../context/AppThemeContext';
 import { RootStack } from './RootStack';
@@ -20,6 +21,7 @@ export function NavigationRoot(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <OverlayProvider>
         <RootStack />
+        <AudioNotices />
       </OverlayProvider>
     </NavigationContainer>
   );

@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { BLOCK_KINDS, type BlockKind } from '../../types/blockContent';
 import type { BlockTarget } from '../../types/records';
+import type { RootScreenProps } from '../../types/routes';
 import { createId } from '../../utils/ids';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
@@ -22,7 +23,7 @@ const MIN_ROW_WIDTH = 340;
 
 export function BlockToolbar({ target }: { target: BlockTarget }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<'Class'>['navigation']>();
   const showMenu = useActionMenu();
   const { fontScale } = useTheme();
   const { width } = useWindowDimensions();
@@ -40,7 +41,11 @@ export function BlockToolbar({ target }: { target: BlockTarget }): ReactElement 
     label: t(`common.blockKinds.${kind}`),
     icon: BLOCK_KIND_ICONS[kind],
     testID: `class-add-${kind}`,
-    onPress: openEditor[kind],
+    onPress: () => {
+      // In teacher mode, the new block's section may not be the one on screen.
+      navigation.setParams({ section: target.section });
+      openEditor[kind]();
+    },
   }));
 
   if (fontScale > 1.5 || width < MIN_ROW_WIDTH * fontScale) {

@@ -2,15 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlockToolbar } from '../../components/classes/BlockToolbar';
+import { ClassFooter } from '../../components/classes/ClassFooter';
 import { ClassHeader } from '../../components/classes/ClassHeader';
 import { SectionPage } from '../../components/classes/SectionPage';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { TeacherModeBanner } from '../../components/teacher/TeacherModeBanner';
 import { spacing } from '../../config/tokens';
 import { useAdapters } from '../../context/AdaptersContext';
 import { AccentProvider } from '../../context/AppThemeContext';
+import { useTeacherModeLifetime } from '../../hooks/useTeacherModeLifetime';
 import { useGetClassQuery } from '../../store/endpoints/classEntries';
 import { SECTIONS, type Section } from '../../types/records';
 import type { RootScreenProps } from '../../types/routes';
@@ -20,6 +22,7 @@ export function ClassScreen({ navigation, route }: RootScreenProps<'Class'>): Re
   const { t } = useTranslation();
   const { Pager } = useAdapters();
   const query = useGetClassQuery(classId);
+  useTeacherModeLifetime(classId);
   // A section loads its blocks when it is first shown, and then keeps its scroll position.
   const [mountedSections, setMountedSections] = useState([section]);
   if (!mountedSections.includes(section)) {
@@ -40,8 +43,9 @@ export function ClassScreen({ navigation, route }: RootScreenProps<'Class'>): Re
       <Screen
         testID="class-screen"
         header={<ClassHeader {...classWithFolder} section={section} />}
-        footer={<BlockToolbar target={{ classId, section }} />}
+        footer={<ClassFooter {...classWithFolder} section={section} />}
       >
+        <TeacherModeBanner classId={classId} />
         <View style={styles.tabs}>
           <SegmentedControl
             label={t('notebook.class.sections')}

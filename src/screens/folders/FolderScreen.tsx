@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordingBar } from '../../components/audio/RecordingBar';
 import { Button } from '../../components/Button';
 import { ClassEditorSheet, type EditedClass } from '../../components/classes/ClassEditorSheet';
 import { ClassList } from '../../components/classes/ClassList';
@@ -91,28 +92,31 @@ function FolderContent({ folder }: { folder: FolderSummary }): ReactElement {
 
   return (
     <Screen testID="folder-screen" header={<ScreenHeader actions={headerActions} />}>
-      {folder.classCount === 0 ? (
-        <>
-          {heading}
-          <StatusView
-            icon="albums"
-            title={t('notebook.folder.emptyTitle')}
-            message={t('notebook.folder.emptyMessage')}
-          >
-            <Button {...addButtonProps} icon="add" />
-          </StatusView>
-        </>
-      ) : (
-        <>
-          <ClassList
-            folderId={folderId}
-            heading={heading}
-            onPress={({ id }) => navigation.navigate('Class', { classId: id })}
-            onLongPress={showClassMenu}
-          />
-          <FloatingButton {...addButtonProps} isExtended />
-        </>
-      )}
+      <View style={styles.content}>
+        {folder.classCount === 0 ? (
+          <>
+            {heading}
+            <StatusView
+              icon="albums"
+              title={t('notebook.folder.emptyTitle')}
+              message={t('notebook.folder.emptyMessage')}
+            >
+              <Button {...addButtonProps} icon="add" />
+            </StatusView>
+          </>
+        ) : (
+          <>
+            <ClassList
+              folderId={folderId}
+              heading={heading}
+              onPress={({ id }) => navigation.navigate('Class', { classId: id })}
+              onLongPress={showClassMenu}
+            />
+            <FloatingButton {...addButtonProps} isExtended />
+          </>
+        )}
+      </View>
+      <RecordingBar />
       {editedClass && (
         <ClassEditorSheet
           folderId={folderId}
@@ -125,5 +129,6 @@ function FolderContent({ folder }: { folder: FolderSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   heading: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
