@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
+import { useValidationMessage } from '../hooks/useValidationMessage';
 import { TextField, type TextFieldProps } from './TextField';
 
 type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
@@ -17,6 +18,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   error,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
+  const getValidationMessage = useValidationMessage();
+
   return (
     <Controller
       control={control}
@@ -28,7 +31,7 @@ export function FormTextField<Values extends FieldValues, Output>({
           value={field.value}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
-          error={error ?? fieldState.error?.message}
+          error={error ?? getValidationMessage(fieldState.error)}
         />
       )}
     />

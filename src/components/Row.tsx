@@ -36,15 +36,12 @@ export function Row({ onPress, trailing, testID, ...contentProps }: RowProps): R
 
   return (
     <Touchable onPress={onPress} testID={testID}>
-      <RowContent
-        {...contentProps}
-        trailing={trailing ?? <Icon name="chevron-forward" size={18} color="textSecondary" />}
-      />
+      <RowContent {...contentProps} trailing={trailing} hasChevron={!trailing} />
     </Touchable>
   );
 }
 
-/** With large text, the title takes the full width and the other parts move below it. */
+/** With large text, the title takes the full width and a value or control moves below it. */
 export function RowContent({
   title,
   icon,
@@ -54,12 +51,15 @@ export function RowContent({
   value,
   trailing,
   isDestructive = false,
-}: Omit<RowProps, 'onPress' | 'testID'>): ReactNode {
+  hasChevron = false,
+}: Omit<RowProps, 'onPress' | 'testID'> & { hasChevron?: boolean }): ReactNode {
   const { isLargeText } = useTheme();
 
   const tile = icon && <IconTile icon={icon} color={isDestructive ? 'red' : iconColor} />;
+  const chevron = hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />;
+  const isStacked = isLargeText && Boolean(value || trailing);
   const texts = (
-    <View style={!isLargeText && styles.texts}>
+    <View style={!isStacked && styles.texts}>
       <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
         {title}
       </Text>
@@ -81,7 +81,7 @@ export function RowContent({
     </Text>
   ) : null;
 
-  if (isLargeText) {
+  if (isStacked) {
     return (
       <View style={styles.stack}>
         {texts}
@@ -89,6 +89,7 @@ export function RowContent({
           {tile}
           <View style={styles.texts}>{valueText}</View>
           {trailing}
+          {chevron}
         </View>
       </View>
     );
@@ -96,10 +97,11 @@ export function RowContent({
 
   return (
     <View style={[styles.line, styles.row]}>
-      {tile}
+      {!isLargeText && tile}
       {texts}
       {valueText}
       {trailing}
+      {chevron}
     </View>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import { spacing } from '../config/tokens';
 import { useTheme } from '../context/AppThemeContext';
 import { PaperIllustration } from './PaperIllustration';
 import { Text } from './Text';
+
+/** The window height, divided by the font scale, below which the actions need the room. */
+const MIN_ILLUSTRATED_HEIGHT = 400;
 
 type StatusViewProps = {
   icon: IconName;
@@ -18,7 +21,8 @@ type StatusViewProps = {
 
 /** An illustrated empty, error or permission state that fills its parent. */
 export function StatusView({ icon, title, message, testID, children }: StatusViewProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
+  const isIllustrated = useWindowDimensions().height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <ScrollView
@@ -26,13 +30,13 @@ export function StatusView({ icon, title, message, testID, children }: StatusVie
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <PaperIllustration icon={icon} size={isLargeText ? 104 : 170} />
+      {isIllustrated && <PaperIllustration icon={icon} size={isLargeText ? 104 : 170} />}
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
         {message ? (
-          <Text color="textSecondary" align="center">
+          <Text variant={isLargeText ? 'caption' : 'body'} color="textSecondary" align="center">
             {message}
           </Text>
         ) : null}
@@ -51,6 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  texts: { width: '100%', maxWidth: 340, gap: spacing.sm },
+  texts: { width: '100%', maxWidth: 400, gap: spacing.sm },
   actions: { minWidth: 180, maxWidth: '100%', gap: spacing.sm },
 });

@@ -104,6 +104,7 @@ export function PinPad({
               <View
                 accessible
                 role="img"
+                testID="pin-progress"
                 aria-label={describeProgress(pin.length)}
                 style={styles.dots}
               >

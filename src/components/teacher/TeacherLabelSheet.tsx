@@ -63,10 +63,6 @@ export function TeacherLabelSheet({ folderId, label, onClose }: TeacherLabelShee
         name="teacherLabel"
         label={t('teacher.label.field')}
         hint={t('teacher.label.hint')}
-        error={
-          formState.errors.teacherLabel &&
-          t('teacher.label.tooLong', { max: MAX_TEACHER_LABEL_LENGTH })
-        }
         maxCharacterCount={MAX_TEACHER_LABEL_LENGTH}
         autoFocus
         autoCapitalize="words"
