@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import { reportError } from '../lib/sentry';
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectRecordingStatus } from '../store/recordingSlice';
 import { startRecording } from '../store/recordingThunks';
+import { keepTeacherModeDuring } from '../store/teacherModeSlice';
 import type { BlockTarget } from '../types/records';
 import { getErrorCode } from '../utils/errors';
 import { useInitialActor } from './useActor';
@@ -18,11 +20,15 @@ export function useRecordingStart(target: BlockTarget): RecordingStart {
   const { audioRecorder } = useAdapters();
   const dispatch = useAppDispatch();
   const actor = useInitialActor(target.classId);
+  const isIdle = useAppSelector(selectRecordingStatus) === 'idle';
   const [failure, setFailure] = useState<RecordingStartFailure | null>(null);
 
   async function start(): Promise<void> {
     try {
-      if ((await audioRecorder.hasPermission()) || (await audioRecorder.requestPermission())) {
+      const isGranted =
+        (await audioRecorder.hasPermission()) ||
+        (await dispatch(keepTeacherModeDuring(() => audioRecorder.requestPermission())));
+      if (isGranted) {
         await dispatch(startRecording(target, actor));
       } else {
         setFailure('permissionDenied');
@@ -42,8 +48,12 @@ export function useRecordingStart(target: BlockTarget): RecordingStart {
     void start();
   }
 
-  const startOnMount = useEffectEvent(start);
-  useEffect(() => void startOnMount(), []);
+  const startOnMount = useEffectEvent(() => {
+    if (isIdle) {
+      void start();
+    }
+  });
+  useEffect(() => startOnMount(), []);
 
   useAppStateChange({
     // It only checks: Android's permission prompt itself backgrounds and foregrounds the app.

@@ -47,7 +47,7 @@ export function AudioPlayer({ content, uri }: AudioPlayerProps): ReactNode {
       {content.bookmarksMs.length > 0 && (
         <View style={styles.bookmarks}>
           {content.bookmarksMs.map((bookmarkMs) => {
-            const time = formatDuration(Math.floor(bookmarkMs / 1000));
+            const time = formatDuration(bookmarkMs / 1000);
             return (
               <Chip
                 key={bookmarkMs}
@@ -66,7 +66,7 @@ export function AudioPlayer({ content, uri }: AudioPlayerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  player: { gap: spacing.xs },
+  player: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   mainRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   bookmarks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

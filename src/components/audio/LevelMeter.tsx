@@ -11,13 +11,13 @@ export function LevelMeter(): ReactNode {
   const { isLargeText } = useTheme();
   const levels = useAppSelector((state) => state.recording.meterLevels);
   const isLive = useAppSelector((state) => state.recording.status === 'recording');
-  const { size, onLayout } = useLayoutSize();
+  const [{ width }, onLayout] = useLayoutSize();
   const height = isLargeText ? 48 : 112;
 
   return (
     <View aria-hidden onLayout={onLayout} style={[styles.meter, { height }]} testID="audio-meter">
-      {size && (
-        <Waveform levels={levels} progress={isLive ? 1 : 0} width={size.width} height={height} />
+      {width > 0 && (
+        <Waveform levels={levels} progress={isLive ? 1 : 0} width={width} height={height} />
       )}
     </View>
   );

@@ -27,7 +27,7 @@ export function PlaybackControls({ playback }: { playback: AudioPlaybackControls
         style={styles.position}
         testID="audio-position"
       >
-        {formatDuration(Math.floor(positionMs / 1000))}
+        {formatDuration(positionMs / 1000)}
       </Text>
       <Chip
         icon="play-back"

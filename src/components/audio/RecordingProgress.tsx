@@ -37,11 +37,7 @@ export function RecordingProgress(): ReactNode {
       <LevelMeter />
       <View style={styles.bookmarks}>
         {bookmarksMs.map((bookmarkMs) => (
-          <Badge
-            key={bookmarkMs}
-            icon="bookmark"
-            label={formatDuration(Math.floor(bookmarkMs / 1000))}
-          />
+          <Badge key={bookmarkMs} icon="bookmark" label={formatDuration(bookmarkMs / 1000)} />
         ))}
       </View>
     </ScrollView>

@@ -28,9 +28,8 @@ const SCREEN_READER_STEP_COUNT = 20;
 export function SeekBar({ content, label, positionMs, onSeek }: SeekBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { size, onLayout } = useLayoutSize();
+  const [{ width }, onLayout] = useLayoutSize();
   const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
-  const width = size?.width ?? 0;
   const durationMs = Math.max(1, content.durationSec * 1000);
   const shownMs = dragPositionMs ?? positionMs;
   const stepMs = Math.max(1000, durationMs / SCREEN_READER_STEP_COUNT);
@@ -60,7 +59,7 @@ export function SeekBar({ content, label, positionMs, onSeek }: SeekBarProps): R
         aria-valuemax={content.durationSec}
         aria-valuenow={Math.floor(shownMs / 1000)}
         aria-valuetext={t('audio.player.positionValue', {
-          position: formatDuration(Math.floor(shownMs / 1000)),
+          position: formatDuration(shownMs / 1000),
           duration: formatDuration(content.durationSec),
         })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
