@@ -4,12 +4,12 @@ import { nativeImageProcessor } from '../../src/adapters/native/nativeImageProce
 import { nativeMediaPicker } from '../../src/adapters/native/nativeMediaPicker';
 import { NativeVideoPlayer } from '../../src/adapters/native/NativeVideoPlayer';
 import { PreviewCamera } from './PreviewCamera';
-import { previewVideoFiles } from './previewVideoFiles';
+import { measureDurationSec, previewVideoFiles } from './previewVideoFiles';
 
 // In a browser, expo-image-picker reports durations in seconds instead of milliseconds.
 async function correctDuration(media: PickedMedia): Promise<PickedMedia> {
   return media.kind === 'video'
-    ? { ...media, durationSec: (await previewVideoFiles.readDurationSec(media.uri)) ?? 0 }
+    ? { ...media, durationSec: (await measureDurationSec(media.uri)) ?? 0 }
     : media;
 }
 

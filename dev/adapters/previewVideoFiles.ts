@@ -1,6 +1,8 @@
 import type { VideoFiles } from '../../src/adapters/CameraAdapters';
+import { previewFileStorage } from './previewFileStorage';
 
 const POSTER_TIME_SEC = 0.5;
+const SEEK_TO_END_SEC = 1e6;
 
 function waitForEvent(video: HTMLVideoElement, eventName: string): Promise<unknown> {
   return new Promise((resolve, reject) => {
@@ -17,6 +19,14 @@ async function loadVideoAt(uri: string, timeSec: number): Promise<HTMLVideoEleme
   return video;
 }
 
+// A WebM file from MediaRecorder has no duration until a seek reaches its end.
+export function measureDurationSec(uri: string): Promise<number | null> {
+  return loadVideoAt(uri, SEEK_TO_END_SEC).then(
+    ({ duration }) => duration,
+    () => null,
+  );
+}
+
 export const previewVideoFiles: VideoFiles = {
   recordingMime: 'video/webm',
 
@@ -29,12 +39,7 @@ export const previewVideoFiles: VideoFiles = {
     return { uri: URL.createObjectURL(blob), width, height };
   },
 
-  // A WebM file from MediaRecorder has no duration until a seek reaches its end.
-  readDurationSec: (uri) =>
-    loadVideoAt(uri, Number.MAX_SAFE_INTEGER).then(
-      ({ duration }) => duration,
-      () => null,
-    ),
+  readDurationSec: async (path) => measureDurationSec(await previewFileStorage.resolveUri(path)),
 
   // MediaRecorder keeps its data in memory, so a reload leaves no file.
   findUndeliveredRecording: async () => null,

@@ -65,14 +65,24 @@ export interface VideoFiles {
   recordingMime: MediaMime;
   /** Writes a frame from the start of the video to a temporary JPEG. */
   extractFrame(uri: string): Promise<ImageFile>;
-  /** Returns null when the video cannot be played. */
-  readDurationSec(uri: string): Promise<number | null>;
+  /** Reads a recording in the documents directory. Returns null when it was cut off. */
+  readDurationSec(path: string): Promise<number | null>;
   /** Returns the URI of the newest file that `record` wrote and did not deliver. */
   findUndeliveredRecording(): Promise<string | null>;
 }
 
+export interface VideoPlayerHandle {
+  pause(): void;
+}
+
 /** Plays with the system's controls, starting at once. */
-export type VideoPlayerProps = { uri: string; label: string; onError: () => void };
+export type VideoPlayerProps = {
+  ref: Ref<VideoPlayerHandle>;
+  uri: string;
+  label: string;
+  onPlayingChange: (isPlaying: boolean) => void;
+  onError: () => void;
+};
 
 export type CameraAdapters = {
   capturePermissions: CapturePermissions;

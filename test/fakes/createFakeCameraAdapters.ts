@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 import type {
@@ -75,8 +75,16 @@ class FakeVideoFiles implements VideoFiles {
 }
 
 /** Fail it with `fireEvent(screen.getByTestId('video-player'), 'error')`. */
-function FakeVideoPlayer({ label }: VideoPlayerProps) {
-  return createElement(View, { testID: 'video-player', 'aria-label': label });
+function FakeVideoPlayer({ ref, label, onPlayingChange }: VideoPlayerProps) {
+  const [isPlaying, setIsPlaying] = useState(true);
+  const reportPlaying = useEffectEvent(onPlayingChange);
+  useEffect(() => reportPlaying(isPlaying), [isPlaying]);
+  useImperativeHandle(ref, () => ({ pause: () => setIsPlaying(false) }));
+  return createElement(View, {
+    testID: 'video-player',
+    'aria-label': label,
+    'aria-valuetext': isPlaying ? 'playing' : 'paused',
+  });
 }
 
 export function createFakeCameraAdapters({ fileStorage }: { fileStorage: FakeFileStorage }) {

@@ -1,14 +1,21 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoPlayerProps } from '../CameraAdapters';
 
-export function NativeVideoPlayer({ uri, label, onError }: VideoPlayerProps): ReactElement {
-  // The player pauses itself in the background and is released on unmount.
+export function NativeVideoPlayer({
+  ref,
+  uri,
+  label,
+  onPlayingChange,
+  onError,
+}: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(uri);
 
+  useImperativeHandle(ref, () => ({ pause: () => player.pause() }));
+  useEventListener(player, 'playingChange', ({ isPlaying }) => onPlayingChange(isPlaying));
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') {
       onError();

@@ -1,14 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { createVideoPlayer } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Platform } from 'react-native';
 
 import { JPEG_QUALITY } from '../../config/capture';
+import { readMp4DurationMs } from '../../utils/mp4Duration';
 import type { VideoFiles } from '../CameraAdapters';
+import { nativeFileStorage } from './nativeFileStorage';
 
 // The first frames are dark, while the exposure settles.
 const POSTER_TIME_MS = 500;
-const LOAD_TIMEOUT_MS = 15_000;
 // expo-camera records into this cache subdirectory and reveals the file name only on success.
 const CAMERA_DIRECTORY_NAME = 'Camera';
 
@@ -17,22 +17,12 @@ export const nativeVideoFiles: VideoFiles = {
 
   extractFrame: (uri) => getThumbnailAsync(uri, { time: POSTER_TIME_MS, quality: JPEG_QUALITY }),
 
-  async readDurationSec(uri) {
-    const player = createVideoPlayer(uri);
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    try {
-      return await new Promise((resolve, reject) => {
-        timer = setTimeout(
-          () => reject(new Error(`The video did not load within ${LOAD_TIMEOUT_MS} ms`)),
-          LOAD_TIMEOUT_MS,
-        );
-        player.addListener('sourceLoad', ({ duration }) => resolve(duration > 0 ? duration : null));
-        player.addListener('statusChange', ({ status }) => status === 'error' && resolve(null));
-      });
-    } finally {
-      clearTimeout(timer);
-      player.release();
-    }
+  async readDurationSec(path) {
+    const durationMs = await readMp4DurationMs(
+      (offset, length) => nativeFileStorage.readBytes(path, offset, length),
+      (await nativeFileStorage.getSizeBytes(path)) ?? 0,
+    );
+    return durationMs === null ? null : durationMs / 1000;
   },
 
   async findUndeliveredRecording() {
