@@ -11,6 +11,7 @@ import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsS
 import { AudioRecorderScreen } from '../screens/audio/AudioRecorderScreen';
 import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
 import { ReaderScreen } from '../screens/notes/ReaderScreen';
+import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -35,6 +36,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="AudioRecorder" component={AudioRecorderScreen} />
         <Stack.Screen name="TextEditor" component={TextEditorScreen} />
         <Stack.Screen name="Reader" component={ReaderScreen} />
+        <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
