@@ -12,6 +12,7 @@ import { AudioRecorderScreen } from '../screens/audio/AudioRecorderScreen';
 import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
 import { ReaderScreen } from '../screens/notes/ReaderScreen';
 import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
+import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -37,6 +38,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="TextEditor" component={TextEditorScreen} />
         <Stack.Screen name="Reader" component={ReaderScreen} />
         <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
+        <Stack.Screen name="VideoCapture" component={VideoCaptureScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
