@@ -13,6 +13,7 @@ import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
 import { ReaderScreen } from '../screens/notes/ReaderScreen';
 import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
 import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
+import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -39,6 +40,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Reader" component={ReaderScreen} />
         <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
         <Stack.Screen name="VideoCapture" component={VideoCaptureScreen} />
+        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
