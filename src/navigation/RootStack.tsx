@@ -14,6 +14,7 @@ import { ReaderScreen } from '../screens/notes/ReaderScreen';
 import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
 import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
 import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
+import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -41,6 +42,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
         <Stack.Screen name="VideoCapture" component={VideoCaptureScreen} />
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+        <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
