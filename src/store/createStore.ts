@@ -11,6 +11,7 @@ import type { AppDispatch, RootState } from './types';
 import { addAudioSessionListeners } from './listeners/audioSession';
 import { addRecordingListeners } from './listeners/recording';
 import { addTeacherPinListeners } from './listeners/teacherPin';
+import { addCaptureRecoveryListeners } from './listeners/captureRecovery';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -19,6 +20,7 @@ const LISTENER_GROUPS = [
   addAudioSessionListeners,
   addRecordingListeners,
   addTeacherPinListeners,
+  addCaptureRecoveryListeners,
 ];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
