@@ -15,6 +15,7 @@ import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
 import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
 import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
 import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
+import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -43,6 +44,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="VideoCapture" component={VideoCaptureScreen} />
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
         <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+        <Stack.Screen name="DrawingEditor" component={DrawingEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
