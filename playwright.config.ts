@@ -4,7 +4,6 @@ import { defineConfig } from '@playwright/test';
 
 // Workers load this file again and inherit the id, so concurrent runs share no port or directory.
 const runId = Number((process.env.E2E_RUN_ID ??= String(process.pid)));
-const runDirectory = `test-results/${runId}`;
 const port = 20_000 + (runId % 10_000);
 
 const chromiumPath = execFileSync(
@@ -15,16 +14,17 @@ const chromiumPath = execFileSync(
 
 const staticPreviewServer = {
   command: [
-    `expo export dev --platform web --output-dir ../${runDirectory}/preview`,
-    `sirv ${runDirectory}/preview --port ${port} --host 127.0.0.1 --etag --quiet`,
+    `expo export --platform web --output-dir dist/${runId}`,
+    `sirv dist/${runId} --port ${port} --host 127.0.0.1 --etag --quiet`,
   ].join(' && '),
+  cwd: 'dev',
   url: `http://127.0.0.1:${port}`,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   timeout: 900_000,
 };
 
 export default defineConfig({
-  outputDir: `${runDirectory}/artifacts`,
+  outputDir: `test-results/${runId}`,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
