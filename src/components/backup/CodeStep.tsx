@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RESEND_CODE_DELAY_MS, SIGN_IN_CODE_LENGTH } from '../../config/backup';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import type { SentCode, SignInFlow } from '../../hooks/useSignIn';
+import { formatDuration } from '../../utils/formatting';
+import { Button } from '../Button';
+import { CodeInput } from './CodeInput';
+import { SignInStep } from './SignInStep';
+
+type CodeStepProps = { flow: SignInFlow; sentCode: SentCode };
+
+export function CodeStep({ flow, sentCode: { email, sentAt } }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const now = useCurrentTime(1000);
+  const resendDelaySec = Math.ceil((sentAt + RESEND_CODE_DELAY_MS - now) / 1000);
+
+  function changeCode(nextCode: string): void {
+    if (flow.isBusy || nextCode === code) {
+      return;
+    }
+    setCode(nextCode);
+    flow.clearFailure();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+      void flow.submitCode(email, nextCode);
+    }
+  }
+
+  const isInvalid = flow.failure?.failure === 'invalid_code';
+  return (
+    <SignInStep
+      heading={t('backup.signIn.codeHeading')}
+      message={t('backup.signIn.codeMessage', { email })}
+      failure={flow.failure}
+      field={
+        <CodeInput
+          code={code}
+          onChange={changeCode}
+          error={isInvalid ? t('backup.signIn.invalidCode') : undefined}
+        />
+      }
+    >
+      <Button
+        label={t('backup.signIn.title')}
+        isLoading={flow.isBusy}
+        disabled={code.length < SIGN_IN_CODE_LENGTH}
+        onPress={() => void flow.submitCode(email, code)}
+        testID="sign-in-submit"
+      />
+      <Button
+        label={
+          resendDelaySec > 0
+            ? t('backup.signIn.resendIn', { time: formatDuration(resendDelaySec) })
+            : t('backup.signIn.resend')
+        }
+        variant="text"
+        disabled={resendDelaySec > 0 || flow.isBusy}
+        onPress={() => void flow.sendCode(email)}
+        testID="sign-in-resend"
+      />
+      <Button label={t('backup.signIn.changeEmail')} variant="text" onPress={flow.returnToEmail} />
+    </SignInStep>
+  );
+}

@@ -1,0 +1,63 @@
+import { and, eq, isNull } from 'drizzle-orm/sql';
+
+import { MAX_BATCH_RECORD_COUNT } from '../../../config/backup';
+import type { ClassEntry, RecordsByType, RecordType } from '../../../types/records';
+import { isBlock } from '../../../utils/backup/versions';
+import { getFileIds } from '../../../utils/blockContent';
+import type { Session } from '../../database';
+import { classEntries, tombstones } from '../../schema/records';
+import { RECORD_TABLES, storeRecord } from '../records';
+import { matchIds } from './jsonRows';
+
+/** Does what `storeRecord` does for each record, and inserts the plain new ones in bulk. */
+export async function storeRecords<Type extends RecordType>(
+  session: Session,
+  type: Type,
+  records: RecordsByType[Type][],
+): Promise<void> {
+  const table = RECORD_TABLES[type];
+  const ids = records.map(({ id }) => id);
+  const existingRows = await session
+    .select({ id: table.id })
+    .from(table)
+    .where(matchIds(table.id, ids))
+    .unionAll(
+      session.select({ id: tombstones.id }).from(tombstones).where(matchIds(tombstones.id, ids)),
+    );
+  const existingIds = new Set(existingRows.map(({ id }) => id));
+
+  const newRecords: RecordsByType[Type][] = [];
+  for (const record of records) {
+    const hasFiles = isBlock(record) && getFileIds(record.content).length > 0;
+    if (existingIds.has(record.id) || record.deletedAt !== null || hasFiles) {
+      await storeRecord(session, type, record);
+    } else {
+      newRecords.push(record);
+    }
+  }
+  for (let index = 0; index < newRecords.length; index += MAX_BATCH_RECORD_COUNT) {
+    await session.insert(table).values(newRecords.slice(index, index + MAX_BATCH_RECORD_COUNT));
+  }
+}
+
+export async function hasTombstone(session: Session, id: string): Promise<boolean> {
+  return (await session.$count(tombstones, eq(tombstones.id, id))) > 0;
+}
+
+/**
+ * Takes classes out of the unique index on live numbers, so that other classes can take their
+ * numbers. The same transaction must then replace or delete each of these rows.
+ */
+export async function releaseClassNumbers(session: Session, classIds: string[]): Promise<void> {
+  await session
+    .update(classEntries)
+    .set({ deletedAt: 0 })
+    .where(matchIds(classEntries.id, classIds));
+}
+
+export function listLiveClasses(session: Session, folderId: string): Promise<ClassEntry[]> {
+  return session
+    .select()
+    .from(classEntries)
+    .where(and(eq(classEntries.folderId, folderId), isNull(classEntries.deletedAt)));
+}
