@@ -4,11 +4,13 @@ import { createPreviewAudioAdapters } from './createPreviewAudioAdapters';
 import { createPreviewCameraAdapters } from './createPreviewCameraAdapters';
 import { createPreviewDrawingAdapters } from './createPreviewDrawingAdapters';
 import { createPreviewNotesAdapters } from './createPreviewNotesAdapters';
+import { createPreviewBackupAdapters } from './createPreviewBackupAdapters';
 
 export function createPreviewAdapters(): Adapters {
   const core = createPreviewCoreAdapters();
   return {
     ...core,
+    ...createPreviewBackupAdapters(),
     ...createPreviewNotesAdapters(),
     ...createPreviewDrawingAdapters(),
     ...createPreviewCameraAdapters(),

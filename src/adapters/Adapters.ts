@@ -9,6 +9,7 @@ import type { AudioAdapters } from './AudioAdapters';
 import type { CameraAdapters } from './CameraAdapters';
 import type { DrawingAdapters } from './DrawingAdapters';
 import type { NotesAdapters } from './NotesAdapters';
+import type { BackupAdapters } from './BackupAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -23,4 +24,5 @@ export type Adapters = CoreAdapters &
   AudioAdapters &
   CameraAdapters &
   DrawingAdapters &
-  NotesAdapters;
+  NotesAdapters &
+  BackupAdapters;

@@ -5,6 +5,7 @@ import { createFakeAudioAdapters } from './createFakeAudioAdapters';
 import { createFakeCameraAdapters } from './createFakeCameraAdapters';
 import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
 import { createFakeNotesAdapters } from './createFakeNotesAdapters';
+import { createFakeBackupAdapters } from './createFakeBackupAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -12,6 +13,7 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeBackupAdapters(),
     ...createFakeNotesAdapters(),
     ...createFakeDrawingAdapters(),
     ...createFakeCameraAdapters(core),
