@@ -6,6 +6,7 @@ import { settingsSlice } from './settingsSlice';
 import { teacherModeSlice } from './teacherModeSlice';
 import { recordingSlice } from './recordingSlice';
 import { playbackSlice } from './playbackSlice';
+import { backupSlice } from './backupSlice';
 
 // A persisted reducer holds its writer in a closure, so each store needs its own.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
@@ -16,6 +17,7 @@ export function createRootReducer() {
     teacherMode: teacherModeSlice.reducer,
     [recordingSlice.name]: recordingSlice.reducer,
     [playbackSlice.name]: playbackSlice.reducer,
+    [backupSlice.name]: backupSlice.reducer,
   });
 }
 
