@@ -7,6 +7,7 @@ import { teacherModeSlice } from './teacherModeSlice';
 import { recordingSlice } from './recordingSlice';
 import { playbackSlice } from './playbackSlice';
 import { backupSlice } from './backupSlice';
+import { uploadQueueSlice } from './uploadQueueSlice';
 
 // A persisted reducer holds its writer in a closure, so each store needs its own.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
@@ -18,6 +19,10 @@ export function createRootReducer() {
     [recordingSlice.name]: recordingSlice.reducer,
     [playbackSlice.name]: playbackSlice.reducer,
     [backupSlice.name]: backupSlice.reducer,
+    [uploadQueueSlice.name]: createPersistedReducer(
+      uploadQueueSlice.name,
+      uploadQueueSlice.reducer,
+    ),
   });
 }
 
