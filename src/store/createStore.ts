@@ -12,6 +12,7 @@ import { addAudioSessionListeners } from './listeners/audioSession';
 import { addRecordingListeners } from './listeners/recording';
 import { addTeacherPinListeners } from './listeners/teacherPin';
 import { addCaptureRecoveryListeners } from './listeners/captureRecovery';
+import { addBackupListeners } from './listeners/backup';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -21,6 +22,7 @@ const LISTENER_GROUPS = [
   addRecordingListeners,
   addTeacherPinListeners,
   addCaptureRecoveryListeners,
+  addBackupListeners,
 ];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
