@@ -16,6 +16,7 @@ import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
 import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
 import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
 import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -31,6 +32,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Class" component={ClassScreen} />
       {/* These are cards, because iOS presents a native modal above the app's sheets and dialogs. */}
       <Stack.Screen name="TeacherPinSettings" component={TeacherPinSettingsScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Group
         screenOptions={{
           animation: isReducedMotion ? 'none' : 'slide_from_bottom',
