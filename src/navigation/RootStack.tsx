@@ -17,6 +17,7 @@ import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
 import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
 import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { SignInScreen } from '../screens/backup/SignInScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -33,6 +34,7 @@ export function RootStack(): ReactElement {
       {/* These are cards, because iOS presents a native modal above the app's sheets and dialogs. */}
       <Stack.Screen name="TeacherPinSettings" component={TeacherPinSettingsScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Group
         screenOptions={{
           animation: isReducedMotion ? 'none' : 'slide_from_bottom',
