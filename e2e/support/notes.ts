@@ -18,3 +18,14 @@ export async function writeNote(page: Page, text: string) {
   await page.keyboard.type(text);
   await closeNoteEditor(page);
 }
+
+/** Pastes through the system clipboard, so that the browser's default handling applies. */
+export async function pasteIntoNote(page: Page, text: string, html = '') {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const field = await findNoteField(page);
+  await field.evaluate(
+    (_element, formats) => navigator.clipboard.write([new ClipboardItem(formats)]),
+    { 'text/plain': text, ...(html && { 'text/html': html }) },
+  );
+  await page.keyboard.press('ControlOrMeta+V');
+}

@@ -20,6 +20,7 @@ import { DictationTip } from './DictationTip';
 import { FormatToolbar } from './FormatToolbar';
 import { NoteEditorHeader } from './NoteEditorHeader';
 import { NoteField } from './NoteField';
+import { NoticeArea } from './NoticeArea';
 
 type NoteEditorProps = { params: BlockEditorParams; editable: EditableBlock };
 
@@ -72,19 +73,21 @@ export function NoteEditor({ params, editable }: NoteEditorProps): ReactNode {
         }
         testID="note-screen"
       >
-        <View style={styles.content}>
-          <View style={styles.page}>
-            <NoteField
-              ref={editorRef}
-              getHtml={getHtml}
-              onInput={handleInput}
-              onChange={handleChange}
-              onFormatsChange={setActiveFormats}
-            />
-          </View>
-          <AutosaveFailureNotice autosave={autosave} />
-          {!editable.block && status === 'unchanged' && <DictationTip onHelp={openDictationHelp} />}
+        <View style={styles.page}>
+          <NoteField
+            ref={editorRef}
+            getHtml={getHtml}
+            onInput={handleInput}
+            onChange={handleChange}
+            onFormatsChange={setActiveFormats}
+          />
         </View>
+        {status === 'failed' && (
+          <NoticeArea>
+            <AutosaveFailureNotice autosave={autosave} />
+          </NoticeArea>
+        )}
+        {!editable.block && status === 'unchanged' && <DictationTip onHelp={openDictationHelp} />}
         <RecordingBar />
       </Screen>
       {isDictationHelpOpen && <DictationSheet onClose={() => setIsDictationHelpOpen(false)} />}
@@ -92,15 +95,21 @@ export function NoteEditor({ params, editable }: NoteEditorProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   container: { flex: 1, backgroundColor: colors.surface },
-  content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   page: {
     flex: 1,
     overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+    // Large words need the whole width of the screen.
+    ...(isLargeText
+      ? { borderTopWidth: 1 }
+      : {
+          marginHorizontal: spacing.md,
+          marginVertical: spacing.sm,
+          borderRadius: radius.card,
+          borderWidth: 1,
+        }),
   },
 }));

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../config/tokens';
 import { useTheme } from '../../context/AppThemeContext';
 import type { AutosaveState } from '../../hooks/useAutosave';
 import type { Section } from '../../types/records';
@@ -59,6 +60,7 @@ export function NoteEditorHeader({
             label={t('common.done')}
             isCompact
             onPress={() => navigation.goBack()}
+            style={styles.doneButton}
             testID="note-done"
           />
         </>
@@ -73,3 +75,7 @@ export function NoteEditorHeader({
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  doneButton: { marginRight: spacing.sm },
+});

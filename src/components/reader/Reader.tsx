@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/tokens';
 import { useTheme } from '../../context/AppThemeContext';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { useShowError } from '../../hooks/useShowError';
@@ -13,6 +11,7 @@ import type { Language } from '../../types/records';
 import type { RootParamList } from '../../types/routes';
 import type { Sentence } from '../../utils/speech/sentences';
 import { IconButton } from '../IconButton';
+import { NoticeArea } from '../notes/NoticeArea';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -74,7 +73,7 @@ export function Reader({ params, sentences, classEntry, folder }: ReaderProps): 
         showsZoomButtons={showsZoomButtons}
       />
       {readAloud.problem && (
-        <View style={styles.problem}>
+        <NoticeArea>
           <Notice
             tone={readAloud.problem === 'noVoice' ? 'warning' : 'danger'}
             icon="volume-mute"
@@ -83,12 +82,8 @@ export function Reader({ params, sentences, classEntry, folder }: ReaderProps): 
             onDismiss={readAloud.dismissProblem}
             testID="reader-problem"
           />
-        </View>
+        </NoticeArea>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  problem: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-});
