@@ -70,7 +70,7 @@ export const screens: CatalogueScreen[] = [
     async open(page) {
       await enterTeacherMode(page);
       await page.getByTestId('teacher-edit-label').click();
-      await page.getByTestId('teacher-label-sheet').waitFor();
+      await page.getByTestId('teacher-label').waitFor();
     },
   },
 ];

@@ -7,6 +7,7 @@ import {
   type Overlays,
   type SnackbarOptions,
 } from '../context/OverlayContext';
+import { usePromptQueue } from '../hooks/usePromptQueue';
 import type { PinPurpose } from '../types/teacherPin';
 import { ActionMenu } from './ActionMenu';
 import { Dialog } from './Dialog';
@@ -15,36 +16,35 @@ import { Snackbar } from './Snackbar';
 import { TeacherPinPrompt } from './teacher/TeacherPinPrompt';
 
 type Request<Options> = { key: number; options: Options };
-type Prompt<Options> = Request<Options> & { resolve: (answer: string | null) => void };
 
 /** Hosts every sheet, and the app-wide action menu, dialog, PIN pad and snackbar. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const lastKey = useRef(0);
   const [menu, setMenu] = useState<Request<MenuOptions> | null>(null);
   const [snackbar, setSnackbar] = useState<Request<SnackbarOptions> | null>(null);
-  const [dialogQueue, setDialogQueue] = useState<Prompt<DialogOptions>[]>([]);
-  const [pinQueue, setPinQueue] = useState<Prompt<PinPurpose>[]>([]);
-  const [dialog] = dialogQueue;
-  const [pinPrompt] = pinQueue;
+  const {
+    current: dialog,
+    enqueue: enqueueDialog,
+    cancelAll: cancelDialogs,
+  } = usePromptQueue<DialogOptions>();
+  const { current: pinPrompt, enqueue: requestTeacherPin } = usePromptQueue<PinPurpose>();
 
   const overlays = useMemo<Overlays>(
     () => ({
       showMenu: (options) => setMenu({ key: ++lastKey.current, options }),
       showSnackbar: (options) => setSnackbar({ key: ++lastKey.current, options }),
       showDialog: async (options) => {
-        const actionId = await new Promise<string | null>((resolve) => {
-          const request = { key: ++lastKey.current, options, resolve };
-          setDialogQueue((queue) => [...queue, request]);
-        });
+        const actionId = await enqueueDialog(options);
         return options.actions.find((action) => action.id === actionId)?.id ?? null;
       },
-      requestTeacherPin: (purpose) =>
-        new Promise((resolve) => {
-          const request = { key: ++lastKey.current, options: purpose, resolve };
-          setPinQueue((queue) => [...queue, request]);
-        }),
+      dismissAll: () => {
+        setMenu(null);
+        setSnackbar(null);
+        cancelDialogs();
+      },
+      requestTeacherPin,
     }),
-    [],
+    [cancelDialogs, enqueueDialog, requestTeacherPin],
   );
   const closeSnackbar = useCallback(() => setSnackbar(null), []);
 
@@ -52,25 +52,17 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     <OverlayContext value={overlays}>
       <PortalHost>
         {children}
-        {menu && <ActionMenu key={menu.key} {...menu.options} onClose={() => setMenu(null)} />}
+        {menu && (
+          <ActionMenu key={`menu-${menu.key}`} {...menu.options} onClose={() => setMenu(null)} />
+        )}
         {dialog && (
-          <Dialog
-            key={dialog.key}
-            {...dialog.options}
-            onClose={(actionId) => {
-              setDialogQueue((queue) => queue.filter((request) => request !== dialog));
-              dialog.resolve(actionId);
-            }}
-          />
+          <Dialog key={`dialog-${dialog.key}`} {...dialog.options} onClose={dialog.resolve} />
         )}
         {pinPrompt && (
           <TeacherPinPrompt
-            key={pinPrompt.key}
+            key={`pin-${pinPrompt.key}`}
             purpose={pinPrompt.options}
-            onClose={(pin) => {
-              setPinQueue((queue) => queue.filter((request) => request !== pinPrompt));
-              pinPrompt.resolve(pin);
-            }}
+            onClose={pinPrompt.resolve}
           />
         )}
       </PortalHost>

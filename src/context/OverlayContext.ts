@@ -36,6 +36,8 @@ export type Overlays = {
   /** Resolves with the id of the chosen action, or null when the dialog is cancelled. */
   showDialog: <Id extends string>(options: DialogOptions<Id>) => Promise<Id | null>;
   showSnackbar: (options: SnackbarOptions) => void;
+  /** Closes the action menu and the snackbar, and cancels every dialog. */
+  dismissAll: () => void;
   /** Resolves with the PIN once it is verified, or null when the PIN pad is closed. */
   requestTeacherPin: (purpose: PinPurpose) => Promise<string | null>;
 };

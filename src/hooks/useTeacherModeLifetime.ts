@@ -14,14 +14,19 @@ import { useLatestRef } from './useLatestRef';
 export function useTeacherModeLifetime(classId: string): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { requestTeacherPin } = useOverlays();
+  const { dismissAll, requestTeacherPin } = useOverlays();
   const hasPinRef = useLatestRef(useHasTeacherPin());
   const interruptedActor = useAppSelector((state) => state.teacherMode.interruptedActor);
 
   useEffect(() => () => void dispatch(endTeacherMode()), [classId, dispatch]);
 
   useEffect(() => {
-    if (interruptedActor?.classId !== classId || navigation.isFocused() || !hasPinRef.current) {
+    if (interruptedActor?.classId !== classId || !hasPinRef.current) {
+      return;
+    }
+    // An open menu or dialog would still act as the teacher.
+    dismissAll();
+    if (navigation.isFocused()) {
       return;
     }
     void requestTeacherPin('resume').then((pin) => {
@@ -31,5 +36,5 @@ export function useTeacherModeLifetime(classId: string): void {
         dispatch(startTeacherMode(interruptedActor));
       }
     });
-  }, [classId, dispatch, hasPinRef, interruptedActor, navigation, requestTeacherPin]);
+  }, [classId, dismissAll, dispatch, hasPinRef, interruptedActor, navigation, requestTeacherPin]);
 }

@@ -2,17 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updateSettings } from '../../store/settingsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { SpeechRateSheet } from '../reader/SpeechRateSheet';
 import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { Slider } from '../Slider';
-import { Text } from '../Text';
 
 export function SpeechRateRow(): ReactNode {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatters();
-  const dispatch = useAppDispatch();
   const ttsRate = useAppSelector((state) => state.settings.ttsRate);
   const [isOpen, setIsOpen] = useState(false);
   const rateText = `${formatDecimal(ttsRate)}×`;
@@ -27,23 +23,7 @@ export function SpeechRateRow(): ReactNode {
         onPress={() => setIsOpen(true)}
         testID="settings-speech-rate"
       />
-      {isOpen && (
-        <Sheet title={t('settings.speechRate')} onClose={() => setIsOpen(false)}>
-          <Text variant="display" color="primary" align="center">
-            {rateText}
-          </Text>
-          <Slider
-            label={t('settings.speechRate')}
-            value={ttsRate}
-            min={0.5}
-            max={2}
-            step={0.1}
-            valueText={rateText}
-            onChange={(value) => dispatch(updateSettings({ ttsRate: value }))}
-            testID="settings-speech-rate-slider"
-          />
-        </Sheet>
-      )}
+      {isOpen && <SpeechRateSheet onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSettingsRow } from '../../components/backup/BackupSettingsRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -100,6 +101,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('TeacherPinSettings')}
           testID="settings-teacher-pin"
         />
+        <BackupSettingsRow />
       </RowGroup>
 
       <Text variant="caption" color="textSecondary" align="center">
