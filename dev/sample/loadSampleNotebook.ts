@@ -5,6 +5,8 @@ import { createFolder } from '../../src/services/folders';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import type { ClassEntry, FolderColor } from '../../src/types/records';
 import { toCalendarDate } from '../../src/utils/calendarDate';
+import { addSampleRecording } from './audio';
+import { addSamplePhoto, addSampleVideo } from './camera';
 import { addSampleNote } from './notes';
 
 /** Creates a folder with one class for each title, oldest first, and returns the last class. */
@@ -93,11 +95,14 @@ async function fillMathsClass(context: ServiceContext, classId: string): Promise
     general,
     '<h2>Adding fractions</h2><ul><li>Find a <b>common denominator</b></li><li>Add only the numerators</li></ul>',
   );
+  await addSamplePhoto(context, general);
+  await addSampleRecording(context, general);
   await addSampleNote(
     context,
     { classId, section: 'summaries' },
     '<p>A fraction is a part of a whole.</p><p>To add two fractions, first find a common denominator. Then add the numerators and keep the denominator the same.</p>',
   );
+  await addSampleVideo(context, { classId, section: 'summaries' });
   await addSampleNote(
     context,
     { classId, section: 'teacher' },

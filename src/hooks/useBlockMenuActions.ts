@@ -5,7 +5,7 @@ import type { MenuAction } from '../context/OverlayContext';
 import type { Block } from '../types/records';
 import type { RootScreenProps } from '../types/routes';
 import { getCaption } from '../utils/blockContent';
-import { createId } from '../utils/ids';
+import { getWriteOverParams } from '../utils/writeOver';
 import { useActor } from './useActor';
 import { useCanEditBlock } from './useCanEditBlock';
 import { useRecordRemoval } from './useRecordRemoval';
@@ -39,25 +39,17 @@ export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): 
   const target = { classId, section };
   const isImage = content.kind === 'photo' || content.kind === 'drawing';
 
-  function writeOverBlock(): void {
-    const drawingSection = actor.role === 'teacher' ? 'teacher' : section;
-    navigation.setParams({ section: drawingSection });
-    navigation.navigate('DrawingEditor', {
-      target: { classId, section: drawingSection },
-      blockId: createId(),
-      sourceBlockId: blockId,
-    });
-  }
-
   function listViewActions(): (MenuAction | false)[] {
-    // The Teacher section takes new blocks only in teacher mode.
-    const canWriteOver = isImage && (actor.role === 'teacher' || section !== 'teacher');
+    const writeOverParams = isImage ? getWriteOverParams(block, actor) : null;
     return [
-      canWriteOver && {
+      writeOverParams !== null && {
         label: t('notebook.block.writeOver'),
         icon: 'brush',
         testID: 'block-menu-write-over',
-        onPress: writeOverBlock,
+        onPress: () => {
+          navigation.setParams({ section: writeOverParams.target.section });
+          navigation.navigate('DrawingEditor', writeOverParams);
+        },
       },
       (isImage || content.kind === 'text') && {
         label: t('notebook.block.enlarge'),

@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, type ReactElement } from 'react';
 
 import { AudioNotices } from '../components/audio/AudioNotices';
+import { BackupNotices } from '../components/backup/BackupNotices';
+import { CaptureNotices } from '../components/camera/CaptureNotices';
 import { OverlayProvider } from '../components/OverlayProvider';
 import { useTheme } from '../context/AppThemeContext';
 import { RootStack } from './RootStack';
@@ -22,6 +24,8 @@ export function NavigationRoot(): ReactElement {
       <OverlayProvider>
         <RootStack />
         <AudioNotices />
+        <BackupNotices />
+        <CaptureNotices />
       </OverlayProvider>
     </NavigationContainer>
   );

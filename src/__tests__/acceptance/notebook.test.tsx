@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { setCurrentTime } from '../../../test/clock';
 import type { TestContext } from '../../../test/createTestContext';
 import { createTestClass, createTestFolder } from '../../../test/factories';
-import { pressTestId } from '../../../test/notebookNavigation';
+import { listInVisualOrder, pressTestId } from '../../../test/notebookNavigation';
 import { renderApp } from '../../../test/renderApp';
 import { listFolderSummaries } from '../../db/repositories/folders';
 
@@ -25,7 +26,7 @@ it('acceptance check 1: a fresh install shows the empty state and has no data', 
 });
 
 it('acceptance check 2: a new class pre-fills 3 and today, and is listed first', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 11, 9), advanceTimers: true });
+  setCurrentTime(new Date(2027, 0, 11, 9));
   await renderApp({ seed: seedClasses([1, 2]) });
   await pressTestId('folders-card');
 
@@ -35,9 +36,7 @@ it('acceptance check 2: a new class pre-fills 3 and today, and is listed first',
   expect(within(screen.getByTestId('class-editor')).getByText('Mon 11 Jan')).toBeOnTheScreen();
   await pressTestId('class-editor-save');
   await waitFor(() =>
-    expect(screen.getAllByTestId('folder-class-row')[0]).toHaveAccessibleName(
-      'Class 3. Mon 11 Jan',
-    ),
+    expect(listInVisualOrder('folder-class-row')[0]).toHaveAccessibleName('Class 3. Mon 11 Jan'),
   );
 });
 

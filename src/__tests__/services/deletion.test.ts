@@ -161,6 +161,15 @@ describe('purgeExpiredRecords', () => {
     expect(await purgeExpiredRecords(context)).toBe(0);
   });
 
+  it('keeps a deleted folder that holds a conflict copy', async () => {
+    const block = await createTestNote(context, target);
+    await context.database.write((session) => keepConflictCopy(session, block));
+    await deleteRecord(context, { type: 'folder', id: classEntry.folderId, actor });
+    advanceClockByDays(365);
+
+    expect(await purgeExpiredRecords(context)).toBe(0);
+  });
+
   it('keeps a conflict copy', async () => {
     const block = await createTestNote(context, target);
     await context.database.write((session) => keepConflictCopy(session, block));

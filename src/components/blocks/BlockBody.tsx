@@ -7,6 +7,7 @@ import { TextBlockBody } from './TextBlockBody';
 import { PhotoBlockBody } from './PhotoBlockBody';
 import { VideoBlockBody } from './VideoBlockBody';
 import { AudioBlockBody } from './AudioBlockBody';
+import { DrawingBlockBody } from './DrawingBlockBody';
 
 export function BlockBody({ block, ...props }: BlockBodyProps<BlockContent>): ReactElement | null {
   if (isBlockOfKind(block, 'text')) {
@@ -20,6 +21,9 @@ export function BlockBody({ block, ...props }: BlockBodyProps<BlockContent>): Re
   }
   if (isBlockOfKind(block, 'audio')) {
     return <AudioBlockBody block={block} {...props} />;
+  }
+  if (isBlockOfKind(block, 'drawing')) {
+    return <DrawingBlockBody block={block} {...props} />;
   }
   return null;
 }

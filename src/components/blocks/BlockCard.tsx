@@ -10,6 +10,7 @@ import { useCanEditBlock } from '../../hooks/useCanEditBlock';
 import { playHaptic } from '../../lib/haptics';
 import type { Block } from '../../types/records';
 import { getCaption } from '../../utils/blockContent';
+import { BlockUploadStatus } from '../backup/BlockUploadStatus';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { BlockBody } from './BlockBody';
@@ -64,6 +65,7 @@ export const BlockCard = memo(function BlockCard({
       />
       <BlockBody block={block} canEdit={canEdit} onLongPress={onLongPress} />
       {caption !== null && <Text style={styles.caption}>{caption}</Text>}
+      <BlockUploadStatus block={block} />
     </Card>
   );
 

@@ -17,6 +17,7 @@ import { BlockCard } from '../blocks/BlockCard';
 import { ErrorView } from '../ErrorView';
 import { SkeletonRows } from '../SkeletonRows';
 import { StatusView } from '../StatusView';
+import { SectionNotices } from './SectionNotices';
 
 // Just past Pressable's 500 ms long press, so that a swipe still reaches the pager.
 const DRAG_ACTIVATION_MS = 520;
@@ -70,6 +71,7 @@ export function SectionPage({
       maxToRenderPerBatch={5}
       windowSize={5}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={<SectionNotices classEntry={classEntry} section={section} />}
       ListEmptyComponent={
         <StatusView
           icon={SECTION_ICONS[section]}

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte } from 'drizzle-orm/sql';
+import { eq, isNotNull, lte } from 'drizzle-orm/sql';
 
 import type {
   AgendaItem,
@@ -33,14 +33,22 @@ export function listAllClassBlocks(session: Session, classId: string): Promise<R
     .where(eq(blocks.classId, classId));
 }
 
-/** Conflict copies never expire. */
-export function listExpiredDeletions(
+/** A conflict copy never expires, and neither does the class or folder that holds one. */
+export async function listExpiredDeletions(
   session: Session,
   seenBefore: Timestamp,
 ): Promise<RecordReference[]> {
-  return session
+  const conflictCopies = await session
+    .select({ blockId: blocks.id, classId: classEntries.id, folderId: classEntries.folderId })
+    .from(deletions)
+    .innerJoin(blocks, eq(blocks.id, deletions.id))
+    .innerJoin(classEntries, eq(classEntries.id, blocks.classId))
+    .where(isNotNull(blocks.conflictOfId));
+  const retainedIds = new Set(conflictCopies.flatMap((ids) => Object.values(ids)));
+
+  const expiredDeletions = await session
     .select({ id: deletions.id, type: deletions.type })
     .from(deletions)
-    .leftJoin(blocks, eq(blocks.id, deletions.id))
-    .where(and(lte(deletions.seenAt, seenBefore), isNull(blocks.conflictOfId)));
+    .where(lte(deletions.seenAt, seenBefore));
+  return expiredDeletions.filter(({ id }) => !retainedIds.has(id));
 }
