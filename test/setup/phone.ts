@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { resetAppState } from '../appState';
@@ -28,6 +29,10 @@ const logError = console.error;
 console.error = (...args) => {
   if (!FLASH_LIST_ACT_WARNING.test(args.slice(0, 2).map(String).join())) logError(...args);
 };
+
+// React Native's mock reports a 750 dp window with a system font scale of 2.
+const phoneDimensions = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phoneDimensions, screen: phoneDimensions });
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
