@@ -10,13 +10,15 @@ import {
 } from '../../types/drawing';
 
 const DOCUMENT_VERSION = 1;
+// A stroke can run off the page, but no screen reaches this far.
+const MAX_COORDINATE = 100_000;
 
 export type ParsedDocument =
   | { status: 'valid'; document: DrawingDocument }
   | { status: 'unknownVersion' }
   | { status: 'invalid' };
 
-const coordinateSchema = v.pipe(v.number(), v.finite());
+const coordinateSchema = v.custom<number>(isCoordinate);
 const lengthSchema = v.pipe(v.number(), v.minValue(1), v.maxValue(PAGE_LONG_SIDE));
 
 const versionSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.number() }));
@@ -82,12 +84,14 @@ export function getPlainText({ textBoxes }: DrawingDocument): string {
     .join('\n');
 }
 
+function isCoordinate(value: unknown): boolean {
+  return typeof value === 'number' && Math.abs(value) <= MAX_COORDINATE;
+}
+
 function isPointList(value: unknown): boolean {
   return (
     Array.isArray(value) &&
     value.length > 0 &&
-    value.every(
-      (point) => Array.isArray(point) && point.length === 3 && point.every(Number.isFinite),
-    )
+    value.every((point) => Array.isArray(point) && point.length === 3 && point.every(isCoordinate))
   );
 }
