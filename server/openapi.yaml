@@ -1516,8 +1516,6 @@ components:
     Error:
       type: object
       properties:
-        code:
-          type: string
         detail:
           type: string
         field:
@@ -1526,6 +1524,8 @@ components:
         limit:
           type: integer
           description: 'With a size limit: its value.'
+        code:
+          type: string
       required:
       - code
       - detail
@@ -1862,14 +1862,6 @@ components:
     RejectedResult:
       type: object
       properties:
-        code:
-          enum:
-          - invalid
-          - unsupported_schema_version
-          - record_too_large
-          - quota_exceeded
-          - response_too_large
-          type: string
         detail:
           type: string
         field:
@@ -1887,6 +1879,14 @@ components:
           - string
           - 'null'
           description: Null if the record has no string id.
+        code:
+          enum:
+          - invalid
+          - unsupported_schema_version
+          - record_too_large
+          - quota_exceeded
+          - response_too_large
+          type: string
       required:
       - code
       - detail

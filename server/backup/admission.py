@@ -6,9 +6,9 @@ check an anonymous client could fill the disk, and a 413 would come only after t
 
 import asyncio
 import re
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
+from typing import cast
 
+from asgiref.typing import ASGIReceiveCallable, ASGIReceiveEvent, ASGISendCallable, HTTPScope
 from channels.db import DatabaseSyncToAsync
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler, ASGIRequest
@@ -33,10 +33,6 @@ MAX_UNCHECKED_BYTES = 64 * 1024
 MEDIA_PATH_PATTERN = re.compile(r"/backup/media/([^/]+)")
 REFUSAL_SCOPE_KEY = "pauta.refusal"
 
-Message = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Message]]
-Send = Callable[[Message], Awaitable[None]]
-
 
 def check_large_request(path: str, headers: dict[str, str], content_length: int) -> None:
     media_match = MEDIA_PATH_PATTERN.fullmatch(path)
@@ -56,7 +52,7 @@ def check_large_request(path: str, headers: dict[str, str], content_length: int)
         check_quota(get_notebook(session.user_id), parse_path_id(media_match[1]), content_length)
 
 
-async def find_refusal(scope: dict[str, Any]) -> APIException | None:
+async def find_refusal(scope: HTTPScope) -> APIException | None:
     headers = {name.decode("latin-1"): value.decode("latin-1") for name, value in scope["headers"]}
     if "transfer-encoding" in headers:
         return LengthRequiredError("length_required", "A body needs a Content-Length header.")
@@ -80,14 +76,17 @@ class AdmissionMiddleware:
     def __init__(self, application: ASGIHandler) -> None:
         self.application = application
 
-    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         refusal = await find_refusal(scope)
         if refusal is None:
             await self.application(scope, receive, send)
             return
-        messages: asyncio.Queue[Message] = asyncio.Queue()
-        messages.put_nowait({"type": "http.request", "body": b""})
-        await self.application({**scope, REFUSAL_SCOPE_KEY: refusal}, messages.get, send)
+        messages: asyncio.Queue[ASGIReceiveEvent] = asyncio.Queue()
+        messages.put_nowait({"type": "http.request", "body": b"", "more_body": False})
+        refused_scope = cast(HTTPScope, {**scope, REFUSAL_SCOPE_KEY: refusal})
+        await self.application(refused_scope, messages.get, send)
 
 
 def render_refusal(get_response: Handler) -> Handler:

@@ -3,12 +3,13 @@
 import asyncio
 import logging
 import uuid
-from typing import Any
 
 from asgiref.sync import async_to_sync
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, Scope
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from channels.layers import channel_layers
+from django.db import OperationalError
 from redis.exceptions import RedisError
 
 from accounts.models import DeviceSession
@@ -77,14 +78,16 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         except InvalidTokenError:
             await self.close(CLOSE_UNAUTHORIZED)
 
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:  # noqa: ANN401
+    async def __call__(
+        self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except RedisError as error:
+        except (RedisError, OperationalError) as error:
             logger.warning("Closing a live connection: %r", error)
             await self.close(CLOSE_TRY_AGAIN_LATER)
 
-    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+    async def receive(self, *args: object, **kwargs: object) -> None:
         """Ignore the client's messages."""
 
     async def revision_created(self, event: dict[str, str]) -> None:

@@ -12,11 +12,15 @@ django_application = get_asgi_application()
 from backup.admission import AdmissionMiddleware  # noqa: E402
 from backup.live import LiveConsumer  # noqa: E402
 
+# django-stubs types a route's callback as an HTTP view, which a consumer is not.
+websocket_routes = [
+    path("backup/live", LiveConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
+]
+
 application = ProtocolTypeRouter(
     {
         "http": AdmissionMiddleware(django_application),
-        "websocket": URLRouter(
-            [path("backup/live", LiveConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
-        ),
+        "websocket": URLRouter(websocket_routes),  # type: ignore[arg-type]
     }
 )

@@ -13,7 +13,7 @@ logger = logging.getLogger(__name__)
 
 
 class ApiError(exceptions.APIException):
-    status_code = status.HTTP_400_BAD_REQUEST
+    status_code: int = status.HTTP_400_BAD_REQUEST
 
     def __init__(self, code: str, detail: str, **extra_fields: object) -> None:
         super().__init__(detail, code)

@@ -23,13 +23,16 @@ ERROR_DESCRIPTIONS = {
 BODY_ERROR_STATUSES = (400, 411, 413, 415)
 
 
-class ErrorSerializer(serializers.Serializer):
-    code = serializers.CharField()
+class ErrorDetailSerializer(serializers.Serializer):
     detail = serializers.CharField()
     field = serializers.CharField(
         required=False, help_text="With code `invalid`: the dotted path of the field."
     )
     limit = serializers.IntegerField(required=False, help_text="With a size limit: its value.")
+
+
+class ErrorSerializer(ErrorDetailSerializer):
+    code = serializers.CharField()
 
 
 def describe_errors(*status_codes: int) -> dict[int, OpenApiResponse]:

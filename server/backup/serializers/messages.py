@@ -8,7 +8,7 @@ from rest_framework import serializers
 from backup.serializers.fields import IdField, TextField
 from backup.serializers.records import READ_SERIALIZERS, WRITE_SERIALIZERS
 from core.errors import LimitExceededError
-from core.openapi import ErrorSerializer, describe_union
+from core.openapi import ErrorDetailSerializer, describe_union
 
 MAX_BATCH_RECORD_COUNT = 500
 PATH_ID_PARAMETER = OpenApiParameter("id", uuid.UUID, OpenApiParameter.PATH)
@@ -69,7 +69,7 @@ class MediaMissingResultSerializer(serializers.Serializer):
     missingFileIds = serializers.ListField(child=IdField())
 
 
-class RejectedResultSerializer(ErrorSerializer):
+class RejectedResultSerializer(ErrorDetailSerializer):
     status = serializers.ChoiceField(["rejected"])
     id = serializers.CharField(allow_null=True, help_text="Null if the record has no string id.")
     code = serializers.ChoiceField(

@@ -1,3 +1,5 @@
+from typing import Final
+
 from django.http import HttpResponseBase
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, OpenApiResponse, extend_schema
@@ -21,7 +23,7 @@ from backup.serializers.messages import (
 )
 from core.openapi import BODY_ERROR_STATUSES, describe_errors
 
-HEADER = OpenApiParameter.HEADER
+HEADER: Final = OpenApiParameter.HEADER
 
 
 def get_requested_file(request: Request, path_id: str) -> MediaFile:

@@ -1,3 +1,5 @@
+from typing import Any
+
 import psycopg
 from django.core.management.base import BaseCommand, CommandError
 from django.db import connection
@@ -10,7 +12,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: object, **options: object) -> None:
         name = connection.settings_dict["NAME"]
-        parameters = connection.get_connection_params() | {"dbname": "postgres"}
+        parameters: dict[str, Any] = connection.get_connection_params() | {"dbname": "postgres"}
         try:
             with psycopg.connect(**parameters, autocommit=True) as server:
                 query = "SELECT 1 FROM pg_database WHERE datname = %s"
