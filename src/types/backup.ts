@@ -2,13 +2,13 @@ import type { BlockKind } from './blockContent';
 import type { MediaFile } from './mediaFile';
 import type { RecordReference, RecordsByType, RecordType, Timestamp, Tombstone } from './records';
 
-export type RecordVersion<Type extends RecordType = RecordType> = RecordsByType[Type] | Tombstone;
+export type RecordVersion = RecordsByType[RecordType] | Tombstone;
 
 export type FileDescriptor = Pick<MediaFile, 'id' | 'mime' | 'sizeBytes'>;
 
 /** A validated and sanitized record from the server. */
-export type RemoteRecord<Type extends RecordType = RecordType> = {
-  version: RecordVersion<Type>;
+export type RemoteRecord = {
+  version: RecordVersion;
   revision: number;
   /** The writes that the server held before this one. */
   ancestorWriteIds: string[];
@@ -29,8 +29,8 @@ export type SyncState = {
   knownWrites: KnownWrite[];
 };
 
-export type LocalRecord<Type extends RecordType = RecordType> = {
-  version: RecordVersion<Type> | null;
+export type LocalRecord = {
+  version: RecordVersion | null;
   isPending: boolean;
   syncState: SyncState;
 };

@@ -36,11 +36,11 @@ import { storeChanges } from './storeChanges';
 export type ApplyResult = { changedCount: number; hasTeacherBlocks: boolean };
 
 /** The merged state of one record, ready to be stored. */
-type Resolution<Type extends RecordType> = {
+type Resolution = {
   id: string;
-  local: LocalRecord<Type>;
-  remote: RemoteRecord<Type>;
-  version: RecordVersion<Type>;
+  local: LocalRecord;
+  remote: RemoteRecord;
+  version: RecordVersion;
   replacedBlock?: Block;
 };
 
@@ -78,14 +78,14 @@ export async function applyStagedRecords(
   return result;
 }
 
-async function resolveBatch<Type extends RecordType>(
+async function resolveBatch(
   session: Session,
-  type: Type,
+  type: RecordType,
   ids: string[],
   resolveParents: ParentResolver,
-): Promise<Resolution<Type>[]> {
+): Promise<Resolution[]> {
   const getLocalRecord = await loadLocalRecords(session, type, ids);
-  const resolutions: Resolution<Type>[] = [];
+  const resolutions: Resolution[] = [];
   for (const payload of await loadStagedPayloads(session, ids)) {
     const remote = parseRemoteRecord(type, payload);
     if (!remote) {
@@ -112,11 +112,11 @@ async function resolveBatch<Type extends RecordType>(
 }
 
 /** Returns the versions that changed. The caller applies the tombstones among them. */
-async function storeResolutions<Type extends RecordType>(
+async function storeResolutions(
   session: Session,
-  type: Type,
-  resolutions: Resolution<Type>[],
-): Promise<RecordVersion<Type>[]> {
+  type: RecordType,
+  resolutions: Resolution[],
+): Promise<RecordVersion[]> {
   const ids = resolutions.map(({ id }) => id);
   await deleteStagedRecords(session, ids);
   await storeSyncStates(
@@ -147,7 +147,7 @@ async function storeResolutions<Type extends RecordType>(
     );
   }
   const records = changedVersions.filter(
-    (version): version is RecordsByType[Type] => !isTombstone(version),
+    (version): version is RecordsByType[RecordType] => !isTombstone(version),
   );
   await storeChanges(session, type, records);
 

@@ -1,11 +1,11 @@
 import { dequal } from 'dequal/lite';
 
 import type { LocalRecord, RecordVersion, RemoteRecord, SyncState } from '../../types/backup';
-import type { Block, RecordMetadata, RecordType } from '../../types/records';
+import type { Block, RecordMetadata } from '../../types/records';
 import { isBlock, isTombstone } from './versions';
 
-export type MergeResult<Type extends RecordType = RecordType> = {
-  version: RecordVersion<Type>;
+export type MergeResult = {
+  version: RecordVersion;
   /** A `combined` version is neither side's, and needs a write of its own. */
   source: 'local' | 'remote' | 'combined';
   /** A version whose content would be lost without a conflict copy. */
@@ -13,10 +13,10 @@ export type MergeResult<Type extends RecordType = RecordType> = {
 };
 
 /** Decides which version of one record this phone keeps. */
-export function mergeRecord<Type extends RecordType>(
-  { version: localVersion, isPending, syncState }: LocalRecord<Type>,
-  remote: RemoteRecord<Type>,
-): MergeResult<Type> {
+export function mergeRecord(
+  { version: localVersion, isPending, syncState }: LocalRecord,
+  remote: RemoteRecord,
+): MergeResult {
   const remoteResult = { version: remote.version, source: 'remote' } as const;
   if (localVersion === null || includesWrite(remote, localVersion.writeId)) {
     return remoteResult;
@@ -55,17 +55,17 @@ export function mergeRecord<Type extends RecordType>(
     hasUnseenContent: !isContentKnownLocally(remote.version, syncState),
   };
   return isLocalNewer
-    ? preserveContent<Type>(newerResult, localSide, remoteSide)
-    : preserveContent<Type>(newerResult, remoteSide, localSide);
+    ? preserveContent(newerResult, localSide, remoteSide)
+    : preserveContent(newerResult, remoteSide, localSide);
 }
 
 type BlockSide = { block: Block; hasUnseenContent: boolean };
 
-function preserveContent<Type extends RecordType>(
-  newerResult: MergeResult<Type>,
+function preserveContent(
+  newerResult: MergeResult,
   winner: BlockSide,
   loser: BlockSide,
-): MergeResult<Type> {
+): MergeResult {
   if (!loser.hasUnseenContent || dequal(loser.block.content, winner.block.content)) {
     return newerResult;
   }
@@ -75,7 +75,7 @@ function preserveContent<Type extends RecordType>(
   }
   // The winner only moved or restored the block, so both changes fit in one version.
   const { content, contentVersion } = loser.block;
-  return { version: { ...newerResult.version, content, contentVersion }, source: 'combined' };
+  return { version: { ...winner.block, content, contentVersion }, source: 'combined' };
 }
 
 function isNewer(version: RecordMetadata, other: RecordMetadata): boolean {

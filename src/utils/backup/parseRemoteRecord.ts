@@ -83,10 +83,7 @@ const DATA_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordData<
 };
 
 /** Returns null for a malformed record, and for one with another `schemaVersion`. */
-export function parseRemoteRecord<Type extends RecordType>(
-  type: Type,
-  payload: unknown,
-): RemoteRecord<Type> | null {
+export function parseRemoteRecord(type: RecordType, payload: unknown): RemoteRecord | null {
   const envelope = v.safeParse(envelopeSchema, payload);
   if (!envelope.success) {
     return null;
@@ -102,6 +99,6 @@ export function parseRemoteRecord<Type extends RecordType>(
     return null;
   }
   const { files = [], ...fields } = parsedData.output as RecordData<RecordType>;
-  const version = { ...metadata, ...fields } as RecordsByType[Type];
+  const version = { ...metadata, ...fields } as RecordsByType[RecordType];
   return { version, revision, ancestorWriteIds, files };
 }

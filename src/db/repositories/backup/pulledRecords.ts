@@ -17,13 +17,10 @@ export async function storeRecords<Type extends RecordType>(
 ): Promise<void> {
   const table = RECORD_TABLES[type];
   const ids = records.map(({ id }) => id);
-  const existingRows = await session
-    .select({ id: table.id })
-    .from(table)
-    .where(matchIds(table.id, ids))
-    .unionAll(
-      session.select({ id: tombstones.id }).from(tombstones).where(matchIds(tombstones.id, ids)),
-    );
+  const existingRows = [
+    ...(await session.select({ id: table.id }).from(table).where(matchIds(table.id, ids))),
+    ...(await session.select().from(tombstones).where(matchIds(tombstones.id, ids))),
+  ];
   const existingIds = new Set(existingRows.map(({ id }) => id));
 
   const newRecords: RecordsByType[Type][] = [];

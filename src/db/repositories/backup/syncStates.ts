@@ -11,15 +11,15 @@ import { RECORD_TABLES } from '../records';
 import { matchIds, toJsonRows } from './jsonRows';
 
 /** Returns a lookup for the records with `ids`, whether they exist, were purged or are unknown. */
-export async function loadLocalRecords<Type extends RecordType>(
+export async function loadLocalRecords(
   session: Session,
-  type: Type,
+  type: RecordType,
   ids: string[],
-): Promise<(id: string) => LocalRecord<Type>> {
+): Promise<(id: string) => LocalRecord> {
   const table = RECORD_TABLES[type];
   const records = await session.select().from(table).where(matchIds(table.id, ids));
-  const versionsById = indexById<RecordVersion<Type>>([
-    ...(records as RecordsByType[Type][]),
+  const versionsById = indexById<RecordVersion>([
+    ...(records as RecordsByType[RecordType][]),
     ...(await session.select().from(tombstones).where(matchIds(tombstones.id, ids))),
   ]);
   const statesById = indexById(
