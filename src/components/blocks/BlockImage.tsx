@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useGetMediaFileQuery } from '../../store/endpoints/mediaFiles';
+import { RemoteFileNotice } from '../backup/RemoteFileNotice';
 import { Touchable } from '../Touchable';
 import { MissingFileNotice } from './MissingFileNotice';
 
@@ -35,34 +36,42 @@ export function BlockImage({
   const { currentData: resolved, isError } = useGetMediaFileQuery(fileId);
   const [failedUri, setFailedUri] = useState<string>();
   const uri = resolved?.thumbnailUri ?? resolved?.uri;
-  const isMissing = resolved?.uri === null && resolved.file.state !== 'remote';
+  const isRemote = resolved?.file.state === 'remote';
+  const isMissing = resolved?.uri === null && !isRemote;
 
   if (isError || isMissing || (uri && uri === failedUri)) {
     return <MissingFileNotice />;
   }
+  if (isRemote && !uri) {
+    return <RemoteFileNotice fileId={fileId} />;
+  }
   const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height));
 
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={t('viewer.openHint')}
-      onPress={onPress}
-      onLongPress={onLongPress}
-      style={[styles.frame, { aspectRatio }]}
-      testID="block-image"
-    >
-      {uri && (
-        <Image
-          source={{ uri }}
-          alt=""
-          contentFit="contain"
-          cachePolicy="memory"
-          recyclingKey={fileId}
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </Touchable>
+    <>
+      {' '}
+      <Touchable
+        aria-label={label}
+        accessibilityHint={t('viewer.openHint')}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={[styles.frame, { aspectRatio }]}
+        testID="block-image"
+      >
+        {uri && (
+          <Image
+            source={{ uri }}
+            alt=""
+            contentFit="contain"
+            cachePolicy="memory"
+            recyclingKey={fileId}
+            onError={() => setFailedUri(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Touchable>
+      {isRemote && <RemoteFileNotice fileId={fileId} />}
+    </>
   );
 }
 

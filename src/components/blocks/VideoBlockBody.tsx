@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useGetMediaFileQuery } from '../../store/endpoints/mediaFiles';
 import type { VideoContent } from '../../types/blockContent';
 import { formatDuration } from '../../utils/formatting';
+import { RemoteFileNotice } from '../backup/RemoteFileNotice';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -26,43 +27,48 @@ export function VideoBlockBody({ block, onLongPress }: BlockBodyProps<VideoConte
   const { fileId, posterFileId, durationSec, caption } = block.content;
   const { currentData: video, isError } = useGetMediaFileQuery(fileId);
   const { currentData: poster } = useGetMediaFileQuery(posterFileId ?? skipToken);
+  const isRemote = video?.file.state === 'remote';
 
-  if (isError || (video?.uri === null && video.file.state !== 'remote')) {
+  if (isError || (video?.uri === null && !isRemote)) {
     return <MissingFileNotice />;
   }
   const posterUri = poster?.thumbnailUri ?? poster?.uri;
   const duration = formatDuration(durationSec);
 
   return (
-    <Touchable
-      aria-label={t('viewer.videoLabel', {
-        name: caption ?? t('common.blockKinds.video'),
-        duration,
-      })}
-      accessibilityHint={t('viewer.openHint')}
-      onPress={() => navigation.navigate('VideoPlayer', { blockId: block.id })}
-      onLongPress={onLongPress}
-      style={styles.frame}
-      testID="block-video"
-    >
-      {posterUri && (
-        <Image
-          source={{ uri: posterUri }}
-          alt=""
-          cachePolicy="memory"
-          recyclingKey={fileId}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={styles.playButton}>
-        <Icon name="play" size={28} color="onPrimary" />
-      </View>
-      <View style={styles.duration}>
-        <Text variant="label" weight="semibold" color="onInverse">
-          {duration}
-        </Text>
-      </View>
-    </Touchable>
+    <>
+      {' '}
+      <Touchable
+        aria-label={t('viewer.videoLabel', {
+          name: caption ?? t('common.blockKinds.video'),
+          duration,
+        })}
+        accessibilityHint={t('viewer.openHint')}
+        onPress={() => navigation.navigate('VideoPlayer', { blockId: block.id })}
+        onLongPress={onLongPress}
+        style={styles.frame}
+        testID="block-video"
+      >
+        {posterUri && (
+          <Image
+            source={{ uri: posterUri }}
+            alt=""
+            cachePolicy="memory"
+            recyclingKey={fileId}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.playButton}>
+          <Icon name="play" size={28} color="onPrimary" />
+        </View>
+        <View style={styles.duration}>
+          <Text variant="label" weight="semibold" color="onInverse">
+            {duration}
+          </Text>
+        </View>
+      </Touchable>
+      {isRemote && <RemoteFileNotice fileId={fileId} />}
+    </>
   );
 }
 
