@@ -118,6 +118,21 @@ test('pastes styled content as text that follows the font scale', async ({ page 
   expect(imageRequests).toEqual([]);
 });
 
+test('pastes a long text as typed, with its blank lines and indentation', async ({ page }) => {
+  await openNewNote(page);
+  await page.keyboard.type('Start ');
+
+  await pasteIntoNote(page, `${'<img src=x>\n\n  Indented\n'.repeat(30)}End`);
+  await page.keyboard.type('!');
+  await closeNoteEditor(page);
+
+  const lines = '&lt;img src=x&gt;</div><div><br></div><div>  Indented</div><div>'.repeat(30);
+  await expect(await relaunchAndOpenNote(page)).toHaveJSProperty(
+    'innerHTML',
+    `<div>Start ${lines}End!</div>`,
+  );
+});
+
 test('shows, stores and speaks markup characters and emoji as typed', async ({ page }) => {
   const text = `3 < 5 && x > 2 </div> \\n "a" 'b' &amp; 👩‍🔬`;
   await installSpeechEngine(page);

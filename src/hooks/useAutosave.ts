@@ -49,8 +49,6 @@ export function useAutosave({ params, editable, flushInput }: AutosaveOptions): 
     if (!getContent) {
       return;
     }
-    scheduleSave.cancel();
-    scheduleDraft.cancel();
     const content = getContent();
     // An emptied block keeps its last content until the screen closes, so Undo can bring it back.
     await (content ? writer.save(content) : writer.discardDraft());
@@ -71,10 +69,15 @@ export function useAutosave({ params, editable, flushInput }: AutosaveOptions): 
   }
 
   function saveDraft(): void {
-    const content = unsavedContent.current?.();
-    if (content) {
-      writer.saveDraft(content).catch(reportFailure);
-    }
+    // The mutex makes a draft wait for a running save, which can leave it nothing to write.
+    mutex
+      .runExclusive(async () => {
+        const content = unsavedContent.current?.();
+        if (content) {
+          await writer.saveDraft(content);
+        }
+      })
+      .catch(reportFailure);
   }
 
   const scheduleSave = useDebouncedCallback(saveNow, SAVE_DELAY_MS);

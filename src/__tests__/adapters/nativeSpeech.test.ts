@@ -64,3 +64,11 @@ it('reports word boundaries, the end and errors', () => {
   expect(onDone).toHaveBeenCalledTimes(1);
   expect(onError).toHaveBeenCalledTimes(1);
 });
+
+it('reports an utterance that the system stops as an error', () => {
+  const { options, onError } = speakAtRate(1);
+
+  Reflect.apply(options.onStopped!, undefined, []);
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});

@@ -31,6 +31,8 @@ export const nativeSpeech: SpeechEngine = {
       onBoundary: ({ charIndex }: { charIndex: number }) => onWord(charIndex),
       onDone,
       onError,
+      // The system can also stop an utterance, and then `onDone` never follows.
+      onStopped: onError,
     });
   },
 

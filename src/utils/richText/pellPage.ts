@@ -8,6 +8,10 @@ export const PELL_OPTIONS = {
   autoCapitalize: 'sentences',
 } as const;
 
+// Pell's paste lays the page out once for each line, which takes over 30 s for 2,000 lines. Longer
+// pastes are inserted in one step, as escaped paragraphs.
+const MAX_PELL_PASTE_LINE_COUNT = 50;
+
 const FORMAT_ACTIONS = {
   bold: 'bold',
   italic: 'italic',
@@ -48,6 +52,18 @@ export function createPageScript(label: string): string {
     content.setAttribute('role', 'textbox');
     content.setAttribute('aria-multiline', 'true');
     content.setAttribute('aria-label', ${JSON.stringify(label)});
+
+    document.addEventListener('paste', (event) => {
+      const lines = event.clipboardData.getData('text/plain').split(/\\r?\\n/);
+      if (lines.length <= ${MAX_PELL_PASTE_LINE_COUNT}) return;
+      event.preventDefault();
+      event.stopPropagation();
+      const container = document.createElement('div');
+      for (const line of lines) {
+        container.appendChild(document.createElement('div')).append(line || document.createElement('br'));
+      }
+      document.execCommand('insertHTML', false, container.innerHTML);
+    }, { capture: true });
 
     // pasteAsPlainText does not cover drops, which can carry images and links.
     content.addEventListener('drop', (event) => event.preventDefault());
