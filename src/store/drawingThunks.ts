@@ -9,6 +9,7 @@ import { discardOnFailure, pickImage } from '../services/images';
 import { removeUnreferencedFiles } from '../services/mediaFiles';
 import type { Drawing } from '../types/drawing';
 import { AppError } from '../types/errors';
+import { toCaptureError } from './captureThunks';
 import { keepTeacherModeDuring } from './teacherModeSlice';
 import type { AppThunk } from './types';
 
@@ -18,13 +19,15 @@ export function loadDrawing(ids: {
   blockId: string;
   sourceBlockId?: string;
 }): AppThunk<Promise<OpenDrawingResult>> {
-  return (_dispatch, _getState, context) => openDrawing(context, ids);
+  return (_dispatch, _getState, context) => openDrawing(context, ids).catch(throwAppError);
 }
 
 /** Resolves to null when the user cancels the gallery. */
 export function pickBackgroundPhoto(): AppThunk<Promise<BackgroundPhoto | null>> {
   return async (dispatch, _getState, context) => {
-    const picked = await dispatch(keepTeacherModeDuring(() => pickImage(context)));
+    const picked = await dispatch(keepTeacherModeDuring(() => pickImage(context))).catch(
+      throwAppError,
+    );
     if (!picked) {
       return null;
     }
@@ -43,7 +46,7 @@ export function saveWithRender(
   save: (renderFileId: string) => Promise<void>,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, context) => {
-    const renderFileId = await storeRender(context, drawing, assets);
+    const renderFileId = await storeRender(context, drawing, assets).catch(throwAppError);
     await discardOnFailure(context, renderFileId, () => save(renderFileId));
   };
 }
@@ -51,4 +54,8 @@ export function saveWithRender(
 /** Removes the previous render, and a photo that only a discarded draft referenced. */
 export function removeReplacedFiles(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, context) => removeUnreferencedFiles(context);
+}
+
+function throwAppError(error: unknown): never {
+  throw toCaptureError(error);
 }

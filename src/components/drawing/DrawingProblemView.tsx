@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../config/icons';
 import type { DrawingProblem } from '../../services/drawing/openDrawing';
 import { useGetMediaFileQuery } from '../../store/endpoints/mediaFiles';
+import { RemoteFileNotice } from '../backup/RemoteFileNotice';
 import { Button } from '../Button';
 import { StatusView } from '../StatusView';
 
@@ -42,6 +43,7 @@ export function DrawingProblemView({
       message={t(`drawing.problems.${problem.status}.message`)}
       testID="drawing-problem"
     >
+      {remoteFileId && <RemoteFileNotice fileId={remoteFileId} />}
       <Button label={t('common.back')} variant="tinted" onPress={() => navigation.goBack()} />
     </StatusView>
   );

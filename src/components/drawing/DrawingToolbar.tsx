@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/tokens';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { DrawingEditorModel } from '../../hooks/drawing/useDrawingEditor';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { TextBoxPanel } from './TextBoxPanel';
 import { TextComposer } from './TextComposer';
 import { ToolPanel } from './ToolPanel';
@@ -15,6 +16,7 @@ type DrawingToolbarProps = { editor: DrawingEditorModel; onOpenPaper: () => void
 export function DrawingToolbar({ editor, onOpenPaper }: DrawingToolbarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [{ height }, onLayout] = useLayoutSize();
   const { selection, isTyping, setText, finishTyping } = editor.textTool;
   const insetStyle = {
     paddingBottom: insets.bottom,
@@ -22,31 +24,34 @@ export function DrawingToolbar({ editor, onOpenPaper }: DrawingToolbarProps): Re
     paddingRight: insets.right,
   };
 
-  return (
-    <>
-      <View style={[styles.bar, insetStyle, isTyping && styles.hidden]} aria-hidden={isTyping}>
-        <View style={styles.panel}>
-          {selection ? (
-            <TextBoxPanel editor={editor} selection={selection} />
-          ) : (
-            <ToolPanel editor={editor} onOpenPaper={onOpenPaper} />
-          )}
-        </View>
-      </View>
-      {selection && isTyping && (
+  if (selection && isTyping) {
+    return (
+      <>
+        <View key="spacer" style={{ height }} />
         <TextComposer
           text={selection.box.text}
+          minHeight={height}
           onChangeText={(text) => setText(selection.box, text)}
           onDone={finishTyping}
         />
-      )}
-    </>
+      </>
+    );
+  }
+  return (
+    <View style={[styles.bar, insetStyle]} onLayout={onLayout}>
+      <View style={styles.panel}>
+        {selection ? (
+          <TextBoxPanel editor={editor} selection={selection} />
+        ) : (
+          <ToolPanel editor={editor} onOpenPaper={onOpenPaper} />
+        )}
+      </View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
-  hidden: { opacity: 0, pointerEvents: 'none' },
   panel: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -52,7 +52,7 @@ export const PageLayer = memo(function PageLayer({
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
       <Group transform={liveTransform}>
         <Picture picture={paper} />
-        <Group clip={isZoomed ? visibleRect : undefined} invertClip={isZoomed}>
+        <Group clip={isZoomed ? visibleRect : pageRect} invertClip={isZoomed}>
           <InkLayer
             strokes={strokes}
             region={pageRect}

@@ -1,12 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_TEXT_BOX_LENGTH } from '../../config/drawing';
 import { spacing } from '../../config/tokens';
 import { useTheme } from '../../context/AppThemeContext';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { runAfterNextFrame } from '../../hooks/drawing/useDisposal';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
@@ -18,17 +20,28 @@ const COUNTER_THRESHOLD = MAX_TEXT_BOX_LENGTH * 0.9;
 
 type TextComposerProps = {
   text: string;
+  minHeight: number;
   onChangeText: (text: string) => void;
   onDone: () => void;
 };
 
 /** A native field above the keyboard, at the app's text size. The page shows the text as it comes. */
-export function TextComposer({ text, onChangeText, onDone }: TextComposerProps): ReactNode {
+export function TextComposer({
+  text,
+  minHeight,
+  onChangeText,
+  onDone,
+}: TextComposerProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLargeText } = useTheme();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   useBackHandler(onDone);
+
+  // The tap that opened the field must finish first, or it takes the focus back.
+  useEffect(() => runAfterNextFrame(() => inputRef.current?.focus()), []);
 
   function openHelp(): void {
     Keyboard.dismiss();
@@ -36,7 +49,7 @@ export function TextComposer({ text, onChangeText, onDone }: TextComposerProps):
   }
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.composer}>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.composer, { minHeight }]}>
       <BottomBar>
         <View style={styles.row}>
           <View style={styles.field}>
@@ -45,7 +58,7 @@ export function TextComposer({ text, onChangeText, onDone }: TextComposerProps):
               placeholder={isLargeText ? undefined : t('drawing.text.placeholder')}
               value={text}
               onChangeText={onChangeText}
-              autoFocus
+              ref={inputRef}
               multiline
               maxLength={MAX_TEXT_BOX_LENGTH}
               maxCharacterCount={text.length > COUNTER_THRESHOLD ? MAX_TEXT_BOX_LENGTH : undefined}
@@ -78,10 +91,10 @@ export function TextComposer({ text, onChangeText, onDone }: TextComposerProps):
   );
 }
 
-const styles = StyleSheet.create({
-  composer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+const useStyles = createThemedStyles(({ colors }) => ({
+  composer: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   field: { flex: 1 },
   input: { maxHeight: 96 },
   helpButton: { alignSelf: 'flex-start', margin: -spacing.sm },
-});
+}));
