@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { listSectionBlocks } from '../src/db/repositories/blocks';
 import type { AudioContent } from '../src/types/blockContent';
@@ -7,6 +7,7 @@ import { formatDuration } from '../src/utils/formatting';
 import { createTestRecording } from './audioFactories';
 import { createTestClass } from './factories';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
+import { openLatestClass } from './notebookNavigation';
 import { renderApp } from './renderApp';
 
 /** Starts the app and opens a class whose General section holds `recordings`. */
@@ -24,7 +25,7 @@ export async function openClassWithRecordings(
       return classId;
     },
   });
-  fireEvent.press(await screen.findByTestId('folders-continue'));
+  await openLatestClass();
   await screen.findByTestId('class-add-audio');
 
   const listBlocks = (section: Section = 'general') =>
@@ -43,11 +44,11 @@ export async function openClassWithRecordings(
 }
 
 export async function startRecorder() {
-  fireEvent.press(await screen.findByTestId('class-add-audio'));
+  await fireEventAsync.press(await screen.findByTestId('class-add-audio'));
   await screen.findByText('Recording');
 }
 
 /** Presses the button once it is enabled. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await waitFor(() => screen.getByRole('button', { name, disabled: false })));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }

@@ -1,3 +1,4 @@
+import type { Store } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useId, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
@@ -20,22 +21,7 @@ export function useExclusivePlayback(onInterrupt: () => void): ExclusivePlayback
   const ownerId = useId();
   const handleInterrupt = useEffectEvent(onInterrupt);
 
-  const owner = useMemo(() => {
-    let hasClaim = false;
-    return {
-      claim() {
-        hasClaim = true;
-        store.dispatch(playbackClaimed(ownerId));
-      },
-      release() {
-        if (hasClaim) {
-          hasClaim = false;
-          store.dispatch(playbackReleased(ownerId));
-        }
-      },
-      hasLostClaim: () => hasClaim && selectPlaybackOwnerId(store.getState()) !== ownerId,
-    };
-  }, [store, ownerId]);
+  const owner = useMemo(() => createOwner(store, ownerId), [store, ownerId]);
 
   useEffect(() => {
     // A subscription stops the previous sound during the dispatch, before the next one starts.
@@ -52,4 +38,24 @@ export function useExclusivePlayback(onInterrupt: () => void): ExclusivePlayback
   }, [store, owner]);
 
   return owner;
+}
+
+function createOwner(
+  store: Store<RootState>,
+  ownerId: string,
+): ExclusivePlayback & { hasLostClaim(): boolean } {
+  let hasClaim = false;
+  return {
+    claim() {
+      hasClaim = true;
+      store.dispatch(playbackClaimed(ownerId));
+    },
+    release() {
+      if (hasClaim) {
+        hasClaim = false;
+        store.dispatch(playbackReleased(ownerId));
+      }
+    },
+    hasLostClaim: () => hasClaim && selectPlaybackOwnerId(store.getState()) !== ownerId,
+  };
 }

@@ -23,34 +23,33 @@ export function useRecordingStart(target: BlockTarget): RecordingStart {
   const isIdle = useAppSelector(selectRecordingStatus) === 'idle';
   const [failure, setFailure] = useState<RecordingStartFailure | null>(null);
 
-  async function start(): Promise<void> {
+  async function attemptStart(): Promise<RecordingStartFailure | null> {
     try {
       const isGranted =
         (await audioRecorder.hasPermission()) ||
         (await dispatch(keepTeacherModeDuring(() => audioRecorder.requestPermission())));
-      if (isGranted) {
-        await dispatch(startRecording(target, actor));
-      } else {
-        setFailure('permissionDenied');
+      if (!isGranted) {
+        return 'permissionDenied';
       }
+      await dispatch(startRecording(target, actor));
+      return null;
     } catch (error) {
       if (getErrorCode(error) === 'storage_full') {
-        setFailure('storageFull');
-      } else {
-        reportError(error);
-        setFailure('microphoneUnavailable');
+        return 'storageFull';
       }
+      reportError(error);
+      return 'microphoneUnavailable';
     }
   }
 
   function retry(): void {
     setFailure(null);
-    void start();
+    void attemptStart().then(setFailure);
   }
 
   const startOnMount = useEffectEvent(() => {
     if (isIdle) {
-      void start();
+      void attemptStart().then(setFailure);
     }
   });
   useEffect(() => startOnMount(), []);

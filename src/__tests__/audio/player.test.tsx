@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openClassWithRecordings, pressButton, startRecorder } from '../../../test/audioSteps';
-import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { emitAppState } from '../../../test/renderApp';
 
 async function playLesson() {
@@ -67,7 +66,7 @@ it('seeks by screen reader and speaks the position', async () => {
 it('seeks to where a drag ends', async () => {
   await openClassWithRecordings([{}]);
   const seekBar = await screen.findByRole('slider');
-  fireEvent(seekBar, 'layout', { nativeEvent: { layout: { width: 200, height: 48 } } });
+  await fireEventAsync(seekBar, 'layout', { nativeEvent: { layout: { width: 200, height: 48 } } });
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId('audio-seek-drag'), [
@@ -150,8 +149,7 @@ describe('bad files', () => {
   });
 
   it('shows a notice in place of the player when the file is missing', async () => {
-    const adapters = createFakeAdapters();
-    const { relaunch } = await openClassWithRecordings([{}], adapters);
+    const { adapters, relaunch } = await openClassWithRecordings([{}]);
     adapters.fileStorage.files.clear();
 
     await relaunch();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { DarkThemeProvider, useTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useRecordingControls } from '../../hooks/useRecordingControls';
 import { useAppSelector } from '../../store/hooks';
@@ -22,6 +22,14 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 type BarStatus = Exclude<RecordingStatus, 'idle'>;
+
+const STATUS_ICONS = {
+  starting: 'ellipse-outline',
+  recording: 'ellipse',
+  paused: 'pause',
+  saving: 'ellipse-outline',
+  unsaved: 'alert-circle',
+} as const;
 
 /** The collapsed recorder. It renders nothing when there is no recording. */
 export function RecordingBar(): ReactNode {
@@ -60,7 +68,10 @@ function BarLabel({ status, target }: { status: BarStatus; target: BlockTarget }
       style={styles.label}
       testID="audio-bar-open"
     >
-      <Icon name={STATUS_ICONS[status]} size={14} color="inverseAccent" />
+      {/* The bar is dark in both themes. */}
+      <DarkThemeProvider>
+        <Icon name={STATUS_ICONS[status]} size={14} color="danger" />
+      </DarkThemeProvider>
       <Text color="onInverse" weight="medium" style={styles.labelText}>
         {isActive && isLargeText ? time : fullText}
       </Text>
@@ -117,14 +128,6 @@ function BarButtons({ status }: { status: BarStatus }): ReactNode {
     </>
   );
 }
-
-const STATUS_ICONS = {
-  starting: 'ellipse-outline',
-  recording: 'ellipse',
-  paused: 'pause',
-  saving: 'ellipse-outline',
-  unsaved: 'alert-circle',
-} as const;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {

@@ -92,8 +92,8 @@ export function AudioRecorderScreen({
         testID="audio-recorder"
         header={
           <ScreenHeader
-            title={t('audio.title')}
-            subtitle={subtitle ?? undefined}
+            title={t(isLargeText ? 'common.blockKinds.audio' : 'audio.title')}
+            subtitle={subtitle && !isLargeText ? subtitle : undefined}
             leading={failure ? 'close' : 'collapse'}
             actions={discardButton}
           />
