@@ -6,6 +6,7 @@ import { FoldersScreen } from '../screens/folders/FoldersScreen';
 import type { TabParamList } from '../types/routes';
 import { MainTabBar } from './MainTabBar';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -21,6 +22,7 @@ export function MainTabs(): ReactElement {
       )}
     >
       <Tab.Screen name="Folders" component={FoldersScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
