@@ -7,6 +7,8 @@ import type { ClassEntry, FolderColor } from '../../src/types/records';
 import { toCalendarDate } from '../../src/utils/calendarDate';
 import { addSampleRecording } from './audio';
 import { addSamplePhoto, addSampleVideo } from './camera';
+import { addSampleDrawing } from './drawing';
+import { addSampleGrid } from './grid';
 import { addSampleNote } from './notes';
 
 /** Creates a folder with one class for each title, oldest first, and returns the last class. */
@@ -97,6 +99,8 @@ async function fillMathsClass(context: ServiceContext, classId: string): Promise
   );
   await addSamplePhoto(context, general);
   await addSampleRecording(context, general);
+  await addSampleDrawing(context, general);
+  await addSampleGrid(context, { classId, section: 'homework' });
   await addSampleNote(
     context,
     { classId, section: 'summaries' },

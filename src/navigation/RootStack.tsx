@@ -18,6 +18,7 @@ import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
 import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { SignInScreen } from '../screens/backup/SignInScreen';
+import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -35,7 +36,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="TeacherPinSettings" component={TeacherPinSettingsScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Group
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+<Stack.Group
         screenOptions={{
           animation: isReducedMotion ? 'none' : 'slide_from_bottom',
           gestureEnabled: false,

@@ -1,29 +1,24 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import type { BlockContent } from '../../types/blockContent';
 import { isBlockOfKind } from '../../utils/blockContent';
-import type { BlockBodyProps } from './BlockBodyProps';
-import { TextBlockBody } from './TextBlockBody';
-import { PhotoBlockBody } from './PhotoBlockBody';
-import { VideoBlockBody } from './VideoBlockBody';
 import { AudioBlockBody } from './AudioBlockBody';
+import type { BlockBodyProps } from './BlockBodyProps';
 import { DrawingBlockBody } from './DrawingBlockBody';
+import { GridBlockBody } from './GridBlockBody';
+import { PhotoBlockBody } from './PhotoBlockBody';
+import { TextBlockBody } from './TextBlockBody';
+import { VideoBlockBody } from './VideoBlockBody';
 
-export function BlockBody({ block, ...props }: BlockBodyProps<BlockContent>): ReactElement | null {
-  if (isBlockOfKind(block, 'text')) {
-    return <TextBlockBody block={block} {...props} />;
-  }
-  if (isBlockOfKind(block, 'photo')) {
-    return <PhotoBlockBody block={block} {...props} />;
-  }
-  if (isBlockOfKind(block, 'video')) {
-    return <VideoBlockBody block={block} {...props} />;
-  }
-  if (isBlockOfKind(block, 'audio')) {
-    return <AudioBlockBody block={block} {...props} />;
-  }
-  if (isBlockOfKind(block, 'drawing')) {
-    return <DrawingBlockBody block={block} {...props} />;
-  }
-  return null;
+export function BlockBody({ block, ...props }: BlockBodyProps<BlockContent>): ReactNode {
+  return (
+    <>
+      {isBlockOfKind(block, 'text') && <TextBlockBody block={block} {...props} />}
+      {isBlockOfKind(block, 'video') && <VideoBlockBody block={block} {...props} />}
+      {isBlockOfKind(block, 'audio') && <AudioBlockBody block={block} {...props} />}
+      {isBlockOfKind(block, 'photo') && <PhotoBlockBody block={block} {...props} />}
+      {isBlockOfKind(block, 'drawing') && <DrawingBlockBody block={block} {...props} />}
+      {isBlockOfKind(block, 'grid') && <GridBlockBody block={block} {...props} />}
+    </>
+  );
 }

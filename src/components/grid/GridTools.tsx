@@ -1,0 +1,132 @@
+import { useState, type Dispatch, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { IconName } from '../../config/icons';
+import { spacing } from '../../config/tokens';
+import { useActionMenu } from '../../hooks/useActionMenu';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updateSettings } from '../../store/settingsSlice';
+import type { GridCursorMove } from '../../types/settings';
+import { getCell, MAX_GRID_DIMENSION } from '../../utils/grid/grid';
+import type { GridAction, GridEditorState } from '../../utils/grid/gridEditor';
+import { hasLine, LINE_KINDS, type LineKind } from '../../utils/grid/gridMarks';
+import { Chip } from '../Chip';
+import { OptionSheet } from '../OptionSheet';
+
+const CURSOR_MOVES = ['stay', 'right', 'left', 'down'] as const;
+
+const CURSOR_MOVE_ICONS: Record<GridCursorMove, IconName> = {
+  stay: 'square-outline',
+  right: 'arrow-forward',
+  left: 'arrow-back',
+  down: 'arrow-down',
+};
+
+const LINE_ICONS: Record<LineKind, IconName> = {
+  underRow: 'reorder-two',
+  underCell: 'remove',
+  leftOfCell: 'chevron-back',
+  divisionOver: 'return-up-forward',
+  divisionUnder: 'return-down-forward',
+};
+
+const INSERTIONS = [
+  ['insertRowAbove', 'arrow-up'],
+  ['insertRowBelow', 'arrow-down'],
+  ['duplicateRow', 'copy'],
+] as const;
+
+type GridToolsProps = { state: GridEditorState; dispatch: Dispatch<GridAction> };
+
+export function GridTools({ state, dispatch }: GridToolsProps): ReactElement {
+  const { t } = useTranslation();
+  const showMenu = useActionMenu();
+  const dispatchToStore = useAppDispatch();
+  const cursorMove = useAppSelector(({ settings }) => settings.gridCursorMove);
+  const [isChoosingMove, setIsChoosingMove] = useState(false);
+  const { grid, cursor } = state.history.present;
+  const activeCell = getCell(grid, cursor);
+
+  function showLineMenu(): void {
+    // A line over a cell is the bottom line of the cell above it.
+    const kinds = LINE_KINDS.filter((kind) => kind !== 'divisionOver' || cursor.row > 0);
+    const actions = kinds.map((kind) => {
+      const name = t(`grid.lines.${kind}`);
+      return {
+        label: hasLine(grid, cursor, kind) ? t('grid.lines.remove', { name }) : name,
+        icon: LINE_ICONS[kind],
+        testID: `grid-line-${kind}`,
+        onPress: () => dispatch({ type: 'toggleLine', kind }),
+      };
+    });
+    showMenu({ title: t('grid.line'), actions });
+  }
+
+  function showRowMenu(): void {
+    const insertions = grid.rows.length < MAX_GRID_DIMENSION ? INSERTIONS : [];
+    const deletions = grid.rows.length > 1 ? ([['deleteRow', 'trash']] as const) : [];
+    const actions = [...insertions, ...deletions].map(([type, icon]) => ({
+      label: t(`grid.rowActions.${type}`),
+      icon,
+      isDestructive: type === 'deleteRow',
+      testID: `grid-${type}`,
+      onPress: () => dispatch({ type }),
+    }));
+    showMenu({ title: t('grid.rowNumber', { row: cursor.row + 1 }), actions });
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        label={t(`grid.cursorMoves.${cursorMove}`)}
+        aria-label={`${t('grid.cursorMove')}: ${t(`grid.cursorMoves.${cursorMove}`)}`}
+        icon={CURSOR_MOVE_ICONS[cursorMove]}
+        isSelected={cursorMove !== 'stay'}
+        testID="grid-cursor-move"
+        onPress={() => setIsChoosingMove(true)}
+      />
+      <Chip
+        role="checkbox"
+        label={t('grid.carry')}
+        isSelected={state.isCarryMode}
+        testID="grid-carry"
+        onPress={() => dispatch({ type: 'toggleCarryMode' })}
+      />
+      <Chip label={t('grid.line')} testID="grid-line" onPress={showLineMenu} />
+      <Chip
+        role="checkbox"
+        label={t('grid.crossOut')}
+        isSelected={activeCell.isCrossedOut}
+        disabled={activeCell.value === '' && !activeCell.isCrossedOut}
+        testID="grid-cross-out"
+        onPress={() => dispatch({ type: 'toggleCrossOut' })}
+      />
+      <Chip label={t('grid.row')} testID="grid-row" onPress={showRowMenu} />
+      {isChoosingMove && (
+        <OptionSheet
+          title={t('grid.cursorMove')}
+          options={CURSOR_MOVES.map((value) => ({
+            value,
+            label: t(`grid.cursorMoves.${value}`),
+            icon: CURSOR_MOVE_ICONS[value],
+            testID: `grid-cursor-move-${value}`,
+          }))}
+          value={cursorMove}
+          onChange={(gridCursorMove) => dispatchToStore(updateSettings({ gridCursorMove }))}
+          onClose={() => setIsChoosingMove(false)}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});
