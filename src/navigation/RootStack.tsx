@@ -37,7 +37,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-<Stack.Group
+      <Stack.Group
         screenOptions={{
           animation: isReducedMotion ? 'none' : 'slide_from_bottom',
           gestureEnabled: false,
