@@ -19,6 +19,7 @@ import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { SignInScreen } from '../screens/backup/SignInScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
+import { GridEditorScreen } from '../screens/grid/GridEditorScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -51,6 +52,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
         <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
         <Stack.Screen name="DrawingEditor" component={DrawingEditorScreen} />
+        <Stack.Screen name="GridEditor" component={GridEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
