@@ -1,12 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ServiceContext } from '../src/services/ServiceContext';
+import { openNotebook } from '../src/services/startup';
 import { changeTeacherPin } from '../src/services/teacherPin';
 
 export const TEST_PIN = '2580';
 
-export function setTestPin(context: ServiceContext) {
-  return changeTeacherPin(context, { currentPin: null, newPin: TEST_PIN });
+export async function setTestPin(context: ServiceContext) {
+  // The first launch clears secure storage, so it has to come before the PIN.
+  await openNotebook(context.adapters);
+  await changeTeacherPin(context, { currentPin: null, newPin: TEST_PIN });
 }
 
 /** Finds the keys by role and name, as a screen reader does. The app must be in English. */

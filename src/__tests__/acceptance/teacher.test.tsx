@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { setCurrentTime } from '../../../test/clock';
 import type { TestContext } from '../../../test/createTestContext';
 import { createTestClass, createTestNote } from '../../../test/factories';
 import { openLatestClass, pressTestId } from '../../../test/notebookNavigation';
@@ -48,7 +49,7 @@ async function backgroundAndReturn() {
 }
 
 it('acceptance check 10: feedback has the Teacher badge and the student cannot edit it', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 11, 9, 48), advanceTimers: true });
+  setCurrentTime(new Date(2027, 0, 11, 9, 48));
   await renderApp({ seed: seedLockedClass });
   await enterTeacherMode();
   await setLabel('Maths dept.');
@@ -146,7 +147,7 @@ describe('PIN pad', () => {
   });
 
   it('stays locked across a restart, and opens after 30 seconds', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    setCurrentTime(new Date(2027, 0, 11, 9));
     const { relaunch } = await renderApp({ seed: seedLockedClass });
     await openPinPad();
     await enterPin('0000');
@@ -160,13 +161,15 @@ describe('PIN pad', () => {
 
     expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '2' })).toBeDisabled();
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    jest.setSystemTime(Date.now() + 30_000);
+    await backgroundAndReturn();
+    await screen.findByText('Enter the 4 digits to add feedback.');
     await enterPin(TEST_PIN);
     expect(await screen.findByText('Teacher mode')).toBeOnTheScreen();
   });
 
   it('shows a requested reset on the Teacher tab, and applies it the next day', async () => {
-    jest.useFakeTimers({ now: new Date(2027, 0, 11, 9), advanceTimers: true });
+    setCurrentTime(new Date(2027, 0, 11, 9));
     await renderApp({ seed: seedLockedFeedback });
     await openPinPad();
     await pressTestId('pin-forgot');
