@@ -14,6 +14,7 @@ import { SpeechRateRow } from '../../components/settings/SpeechRateRow';
 import { TextSizeCard } from '../../components/settings/TextSizeCard';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { RecentlyDeletedRow } from '../../components/trash/RecentlyDeletedRow';
 import { useGetTeacherPinStatusQuery } from '../../store/endpoints/teacherPin';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settingsSlice';
@@ -102,6 +103,7 @@ export function SettingsScreen(): ReactNode {
           testID="settings-teacher-pin"
         />
         <BackupSettingsRow />
+        <RecentlyDeletedRow />
       </RowGroup>
 
       <Text variant="caption" color="textSecondary" align="center">
