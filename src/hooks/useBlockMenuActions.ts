@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../context/OverlayContext';
 import type { Block } from '../types/records';
 import type { RootScreenProps } from '../types/routes';
-import { getCaption } from '../utils/blockContent';
+import { getCaption, getFileIds } from '../utils/blockContent';
 import { getWriteOverParams } from '../utils/writeOver';
 import { useActor } from './useActor';
 import { useCanEditBlock } from './useCanEditBlock';
 import { useRecordRemoval } from './useRecordRemoval';
+import { useShareBlockFile } from './useShareBlockFile';
 
 const EDITOR_ROUTES = {
   text: 'TextEditor',
@@ -22,6 +23,7 @@ const EDITOR_ROUTES = {
 type BlockMenuHandlers = {
   onEditCaption: () => void;
   onMove: () => void;
+  onSharePdf: () => void;
   /** Null for the first block, as `onMoveDown` is for the last. */
   onMoveUp: (() => void) | null;
   onMoveDown: (() => void) | null;
@@ -34,6 +36,7 @@ export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): 
   const actor = useActor(block.classId);
   const canEdit = useCanEditBlock(block);
   const { removeBlock } = useRecordRemoval();
+  const shareBlockFile = useShareBlockFile();
 
   const { id: blockId, classId, section, content } = block;
   const target = { classId, section };
@@ -59,6 +62,25 @@ export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): 
           isImage
             ? navigation.navigate('ImageViewer', { blockId })
             : navigation.navigate('Reader', { target, blockId, startsSpeaking: false }),
+      },
+    ];
+  }
+
+  function listShareActions(): (MenuAction | false)[] {
+    const [fileId] = getFileIds(content);
+    const isRecording = content.kind === 'audio' || content.kind === 'video';
+    return [
+      fileId !== undefined && {
+        label: t('notebook.block.shareFile'),
+        icon: 'share-outline',
+        testID: 'block-menu-share-file',
+        onPress: () => void shareBlockFile(blockId, fileId),
+      },
+      !isRecording && {
+        label: t('notebook.block.sharePdf'),
+        icon: 'document-text',
+        testID: 'block-menu-share-pdf',
+        onPress: handlers.onSharePdf,
       },
     ];
   }
@@ -113,8 +135,8 @@ export function useBlockMenuActions(block: Block, handlers: BlockMenuHandlers): 
 
   return () => {
     const actions = canEdit
-      ? [...listEditActions(), ...listViewActions(), ...listArrangeActions()]
-      : listViewActions();
+      ? [...listEditActions(), ...listViewActions(), ...listShareActions(), ...listArrangeActions()]
+      : [...listViewActions(), ...listShareActions()];
     return actions.filter((action) => action !== false);
   };
 }

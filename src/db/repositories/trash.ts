@@ -1,11 +1,11 @@
 import { and, desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm/sql';
 
-import type { BlockKind } from '../../types/blockContent';
 import type { MediaFile } from '../../types/mediaFile';
 import type { DeletedRecord } from '../../types/trash';
 import type { Session } from '../database';
 import { deletions, fileReferences, mediaFiles } from '../schema/device';
 import { agendaItems, blocks, classEntries, folders } from '../schema/records';
+import { blockImageFileId, blockKind, selectContentField } from './blockFields';
 
 const EXCERPT_LENGTH = 240;
 
@@ -29,11 +29,6 @@ const CHILD_COUNT = sql<number>`case deletions.type
     where children.class_id = deletions.id and children.deleted_at is null)
   else 0 end`;
 
-/** Reads one field in SQL, so that the strokes of a drawing never reach JavaScript. */
-function selectContentField<Value>(field: string): SQL<Value | null> {
-  return sql`${blocks.content} ->> ${`$.${field}`}`;
-}
-
 /** Lists the records that were deleted themselves, the latest first. */
 export async function listDeletedRecords(session: Session): Promise<DeletedRecord[]> {
   const rows = await session
@@ -54,16 +49,13 @@ export async function listDeletedRecords(session: Session): Promise<DeletedRecor
           1, ${EXCERPT_LENGTH})
         end`,
       childCount: CHILD_COUNT,
-      kind: selectContentField<BlockKind>('kind'),
+      kind: blockKind,
       section: blocks.section,
       authorRole: blocks.authorRole,
       conflictOfId: blocks.conflictOfId,
-      imageFileId: sql<string | null>`case ${selectContentField('kind')}
-        when 'photo' then ${selectContentField('fileId')}
-        when 'drawing' then ${selectContentField('renderFileId')}
-        when 'video' then ${selectContentField('posterFileId')}
-        end`,
-      durationSec: selectContentField<number>('durationSec'),
+      imageFileId: sql<string | null>`coalesce(
+        ${blockImageFileId}, ${selectContentField('posterFileId')})`,
+      durationSec: selectContentField<number | null>('durationSec'),
     })
     .from(deletions)
     .leftJoin(blocks, eq(blocks.id, deletions.id))
@@ -81,15 +73,14 @@ export async function listDeletedRecords(session: Session): Promise<DeletedRecor
   return rows.map(
     ({ kind, section, authorRole, conflictOfId, imageFileId, durationSec, ...record }) => ({
       ...record,
-      block: kind &&
-        section && {
-          kind,
-          section,
-          imageFileId,
-          durationSec,
-          isFeedback: authorRole === 'teacher',
-          isConflictCopy: conflictOfId !== null,
-        },
+      block: section && {
+        kind,
+        section,
+        imageFileId,
+        durationSec,
+        isFeedback: authorRole === 'teacher',
+        isConflictCopy: conflictOfId !== null,
+      },
     }),
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportSheet } from '../../components/export/ExportSheet';
 import { FolderEditorSheet } from '../../components/folders/FolderEditorSheet';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -28,7 +29,7 @@ export function FolderSettingsScreen({
   const showError = useShowError();
   const { removeFolder } = useRecordRemoval();
   const [setFolderPreferences] = useSetFolderPreferencesMutation();
-  const [openSheet, setOpenSheet] = useState<'name' | 'color' | 'language' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'name' | 'color' | 'language' | 'export' | null>(null);
   const query = useListFoldersQuery();
   const folder = query.data?.find(({ id }) => id === folderId);
   if (!folder) {
@@ -75,6 +76,12 @@ export function FolderSettingsScreen({
         </RowGroup>
         <RowGroup>
           <Row
+            icon="share-outline"
+            title={t('notebook.folder.share')}
+            testID="folder-settings-share"
+            onPress={() => setOpenSheet('export')}
+          />
+          <Row
             icon="trash"
             title={t('notebook.folder.delete')}
             isDestructive
@@ -92,6 +99,9 @@ export function FolderSettingsScreen({
             focusesName={openSheet === 'name'}
             onClose={() => setOpenSheet(null)}
           />
+        )}
+        {openSheet === 'export' && (
+          <ExportSheet scope={{ type: 'folder', folderId }} onClose={() => setOpenSheet(null)} />
         )}
         {openSheet === 'language' && (
           <OptionSheet

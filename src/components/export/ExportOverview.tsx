@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/tokens';
+import { useTheme } from '../../context/AppThemeContext';
+import type { ExportSummary } from '../../types/export';
+import { IconTile } from '../IconTile';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+/** The file that will be shared, and what it cannot hold. */
+export function ExportOverview({ summary }: { summary: ExportSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { fileName, blockCount, missingImageCount, hasRecordings } = summary;
+
+  return (
+    <>
+      <View style={styles.file}>
+        {!isLargeText && <IconTile icon="document-text" size={48} />}
+        <View style={styles.texts}>
+          <Text weight="medium" testID="export-file-name">
+            {fileName}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('export.itemCount', { count: blockCount })}
+          </Text>
+        </View>
+      </View>
+      {missingImageCount > 0 && (
+        <Notice tone="warning" message={t('export.missingImages', { count: missingImageCount })} />
+      )}
+      {hasRecordings && <Notice message={t('export.recordings')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});
