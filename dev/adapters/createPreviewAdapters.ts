@@ -5,11 +5,13 @@ import { createPreviewCameraAdapters } from './createPreviewCameraAdapters';
 import { createPreviewDrawingAdapters } from './createPreviewDrawingAdapters';
 import { createPreviewNotesAdapters } from './createPreviewNotesAdapters';
 import { createPreviewBackupAdapters } from './createPreviewBackupAdapters';
+import { createPreviewLibraryAdapters } from './createPreviewLibraryAdapters';
 
 export function createPreviewAdapters(): Adapters {
   const core = createPreviewCoreAdapters();
   return {
     ...core,
+    ...createPreviewLibraryAdapters(),
     ...createPreviewBackupAdapters(),
     ...createPreviewNotesAdapters(),
     ...createPreviewDrawingAdapters(),

@@ -10,6 +10,7 @@ import type { CameraAdapters } from './CameraAdapters';
 import type { DrawingAdapters } from './DrawingAdapters';
 import type { NotesAdapters } from './NotesAdapters';
 import type { BackupAdapters } from './BackupAdapters';
+import type { LibraryAdapters } from './LibraryAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -25,4 +26,5 @@ export type Adapters = CoreAdapters &
   CameraAdapters &
   DrawingAdapters &
   NotesAdapters &
-  BackupAdapters;
+  BackupAdapters &
+  LibraryAdapters;

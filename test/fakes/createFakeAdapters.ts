@@ -6,6 +6,7 @@ import { createFakeCameraAdapters } from './createFakeCameraAdapters';
 import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
 import { createFakeNotesAdapters } from './createFakeNotesAdapters';
 import { createFakeBackupAdapters } from './createFakeBackupAdapters';
+import { createFakeLibraryAdapters } from './createFakeLibraryAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -13,6 +14,7 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeLibraryAdapters(core),
     ...createFakeBackupAdapters(),
     ...createFakeNotesAdapters(),
     ...createFakeDrawingAdapters(),

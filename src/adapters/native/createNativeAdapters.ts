@@ -5,10 +5,12 @@ import { createNativeCameraAdapters } from './createNativeCameraAdapters';
 import { createNativeDrawingAdapters } from './createNativeDrawingAdapters';
 import { createNativeNotesAdapters } from './createNativeNotesAdapters';
 import { createNativeBackupAdapters } from './createNativeBackupAdapters';
+import { createNativeLibraryAdapters } from './createNativeLibraryAdapters';
 
 export function createNativeAdapters(): Adapters {
   return {
     ...nativeCoreAdapters,
+    ...createNativeLibraryAdapters(),
     ...createNativeBackupAdapters(),
     ...createNativeNotesAdapters(),
     ...createNativeDrawingAdapters(),
