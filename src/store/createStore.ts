@@ -13,6 +13,7 @@ import { addRecordingListeners } from './listeners/recording';
 import { addTeacherPinListeners } from './listeners/teacherPin';
 import { addCaptureRecoveryListeners } from './listeners/captureRecovery';
 import { addBackupListeners } from './listeners/backup';
+import { addLibraryListeners } from './listeners/library';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -23,6 +24,7 @@ const LISTENER_GROUPS = [
   addTeacherPinListeners,
   addCaptureRecoveryListeners,
   addBackupListeners,
+  addLibraryListeners,
 ];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
