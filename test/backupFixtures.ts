@@ -2,7 +2,7 @@ import { createRecord } from '../src/db/repositories/records';
 import type { ServiceContext } from '../src/services/ServiceContext';
 import type { AgendaItem } from '../src/types/records';
 import { createDevice, createNote, syncInOrder } from './backupDevices';
-import { InMemoryBackupServer } from './backupServer/InMemoryBackupServer';
+import { InMemoryBackupServer, type Fault } from './backupServer/InMemoryBackupServer';
 import { createTestClass } from './factories';
 
 /** Returns two signed-in devices that share one class with the note "original". */
@@ -32,4 +32,11 @@ export function createAgendaRecord(
       ...fields,
     }),
   );
+}
+
+/** Returns a fault that holds the matching requests, and the function that lets them through. */
+export function createDelayFault(route: RegExp, options: Partial<Fault> = {}) {
+  let releaseRequests = () => {};
+  const delayUntil = new Promise<void>((resolve) => (releaseRequests = resolve));
+  return { fault: { route, delayUntil, ...options }, releaseRequests };
 }

@@ -9,6 +9,7 @@ import type { ApiSchema } from '../types/api';
 export function useUsage(): ApiSchema<'Usage'> | null | undefined {
   const dispatch = useAppDispatch();
   const isSyncing = useAppSelector(({ backup }) => backup.syncProgress !== null);
+  const lastBackupAt = useAppSelector(({ backup }) => backup.account?.lastBackupAt);
   const [usage, setUsage] = useState<ApiSchema<'Usage'> | null>();
 
   useEffect(() => {
@@ -18,7 +19,7 @@ export function useUsage(): ApiSchema<'Usage'> | null | undefined {
         reportError,
       );
     }
-  }, [dispatch, isSyncing]);
+  }, [dispatch, isSyncing, lastBackupAt]);
 
   return usage;
 }

@@ -76,11 +76,13 @@ export async function startRealServer(): Promise<RunningServer> {
     await run(python, ['manage.py', 'migrate'], options);
     const port = await findFreePort();
     for (const command of [
-      `uvicorn config.asgi:application --host ${HOST} --port ${port} --lifespan off --log-level warning`,
+      // A test that blocks its event loop would otherwise reuse a socket that the server has closed.
+      `uvicorn config.asgi:application --host ${HOST} --port ${port} --lifespan off --log-level warning --timeout-keep-alive 900`,
       'celery --quiet --app config worker --pool solo --without-mingle --without-gossip --loglevel error',
     ]) {
-      const stdio = ['ignore', 'ignore', 'inherit'] as ['ignore', 'ignore', 'inherit'];
-      processes.push(spawn(python, ['-m', ...command.split(' ')], { ...options, stdio }));
+      processes.push(
+        spawn(python, ['-m', ...command.split(' ')], { ...options, stdio: 'inherit' }),
+      );
     }
     const apiUrl = `http://${HOST}:${port}`;
     await waitUntil(

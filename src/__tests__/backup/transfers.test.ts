@@ -10,7 +10,7 @@ import {
   syncDevice,
   syncInOrder,
 } from '../../../test/backupDevices';
-import { createSyncedDevices } from '../../../test/backupFixtures';
+import { createDelayFault, createSyncedDevices } from '../../../test/backupFixtures';
 import { createTestBlock } from '../../../test/factories';
 import { CHUNK_BYTES } from '../../config/backup';
 import { findMediaFile } from '../../db/repositories/mediaFiles';
@@ -138,13 +138,12 @@ describe('download', () => {
     const { server, phone, tablet, block } = await createDevicesWithVideo();
     await syncDevice(phone);
     await syncRecords(tablet, await getConnection(tablet));
-    let releaseRequest = () => {};
-    const delayUntil = new Promise<void>((resolve) => (releaseRequest = resolve));
-    server.faults.push({ route: /^GET .backup.media/, delayUntil });
+    const { fault, releaseRequests } = createDelayFault(/^GET .backup.media/);
+    server.faults.push(fault);
 
     const download = downloadRemoteFiles(tablet);
     await purgeOne(tablet, 'block', block.id);
-    releaseRequest();
+    releaseRequests();
     await download;
 
     expect(tablet.adapters.fileStorage.files.size).toBe(0);

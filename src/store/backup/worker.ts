@@ -20,8 +20,11 @@ export type Job = {
   isSuperseded: () => boolean;
 };
 
-/** A task can return the delay after which it wants to run again. */
+/** A task can return the delay after which it must run again. */
 type Task = (job: Job) => Promise<number | void>;
+
+type RunOutcome = number | void | 'unreachable';
+type StoreAccess = Pick<Job, 'context' | 'dispatch' | 'getState'>;
 
 /**
  * Runs `task` after each `trigger`, one run at a time and only while signed in. A run that fails
@@ -34,30 +37,21 @@ export function addWorker(
 ): void {
   let activeRun: AbortController | null = null;
   let isRequested = false;
-  let failureCount = 0;
-
   const abortRun = (): void => activeRun?.abort();
 
-  async function runTask(
-    job: Omit<Job, 'connection' | 'isSuperseded'>,
-    signal: AbortSignal,
-  ): Promise<number | void> {
+  async function runWhileRequested(store: StoreAccess, signal: AbortSignal): Promise<RunOutcome> {
+    signal.addEventListener('abort', abortRun);
     try {
-      const connection = await openConnection(job.context, signal);
-      if (connection && selectIsSignedIn(job.getState())) {
-        const delayMs = await task({ ...job, connection, isSuperseded: () => isRequested });
-        failureCount = 0;
-        return delayMs;
-      }
-    } catch (error) {
-      const reason = signal.aborted ? null : getFailureReason(error);
-      if (reason === 'unauthorized') {
-        job.dispatch(accountChanged(await expireSession(job.context)));
-      } else if (reason === 'network' || reason === 'server') {
-        return RETRY_DELAYS_MS[failureCount++];
-      } else if (reason === 'unknown') {
-        reportError(error);
-      }
+      let outcome: RunOutcome;
+      do {
+        isRequested = false;
+        activeRun = new AbortController();
+        outcome = await runTask(task, store, activeRun.signal, () => isRequested);
+      } while (isRequested && !signal.aborted);
+      return outcome;
+    } finally {
+      activeRun = null;
+      signal.removeEventListener('abort', abortRun);
     }
   }
 
@@ -68,23 +62,15 @@ export function addWorker(
       if (activeRun || !selectIsSignedIn(getState())) {
         return;
       }
+      // Any other active listener is waiting for a retry, which this run replaces.
       cancelActiveListeners();
-      signal.addEventListener('abort', abortRun);
 
-      let delayMs: number | void = undefined;
-      try {
-        while (isRequested && !signal.aborted) {
-          isRequested = false;
-          activeRun = new AbortController();
-          delayMs = await runTask({ context: extra, dispatch, getState }, activeRun.signal);
-        }
-      } finally {
-        activeRun = null;
-        signal.removeEventListener('abort', abortRun);
-      }
-      if (delayMs !== undefined && (await sleep(delayMs, signal))) {
-        dispatch(trigger());
-      }
+      const retryDelaysMs = [...RETRY_DELAYS_MS];
+      let delayMs: number | void;
+      do {
+        const outcome = await runWhileRequested({ context: extra, dispatch, getState }, signal);
+        delayMs = outcome === 'unreachable' ? retryDelaysMs.shift() : outcome;
+      } while (delayMs !== undefined && (await sleep(delayMs, signal)));
     },
   });
 
@@ -93,4 +79,28 @@ export function addWorker(
       selectIsSignedIn(previousState) && !selectIsSignedIn(state),
     effect: abortRun,
   });
+}
+
+async function runTask(
+  task: Task,
+  store: StoreAccess,
+  signal: AbortSignal,
+  isSuperseded: () => boolean,
+): Promise<RunOutcome> {
+  try {
+    const connection = await openConnection(store.context, signal);
+    if (connection && selectIsSignedIn(store.getState())) {
+      return await task({ ...store, connection, isSuperseded });
+    }
+  } catch (error) {
+    const reason = signal.aborted ? null : getFailureReason(error);
+    if (reason === 'network' || reason === 'server') {
+      return 'unreachable';
+    }
+    if (reason === 'unauthorized') {
+      store.dispatch(accountChanged(await expireSession(store.context)));
+    } else if (reason === 'unknown') {
+      reportError(error);
+    }
+  }
 }

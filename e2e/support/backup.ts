@@ -1,0 +1,67 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getVisible } from '../notebook';
+
+/** Goes back until the tab bar shows. */
+export async function returnToTabs(page: Page) {
+  while (!(await getVisible(page, 'tab-settings').isVisible())) {
+    const backButton = await getVisible(page, 'header-back').elementHandle();
+    await backButton?.click();
+    await backButton?.waitForElementState('hidden');
+  }
+}
+
+export async function openBackupScreen(page: Page) {
+  await returnToTabs(page);
+  await page.getByTestId('tab-settings').click();
+  await page.getByTestId('settings-backup').click();
+}
+
+export async function submitEmail(page: Page, email: string) {
+  await page.getByTestId('sign-in-email').fill(email);
+  await page.getByTestId('sign-in-send').click();
+}
+
+/** Starts on the sign-in screen and ends on the Backup screen. */
+export async function submitSignIn(
+  page: Page,
+  email: string,
+  readCode: (email: string) => Promise<string>,
+) {
+  await submitEmail(page, email);
+  await page.getByTestId('sign-in-code').waitFor();
+  await page.getByTestId('sign-in-code').fill(await readCode(email));
+  await page.getByTestId('backup-overview').waitFor();
+}
+
+export async function signIn(
+  page: Page,
+  email: string,
+  readCode: (email: string) => Promise<string>,
+) {
+  await openBackupScreen(page);
+  await page.getByTestId('backup-sign-in').click();
+  await submitSignIn(page, email, readCode);
+}
+
+export function expectCompleteBackup(page: Page) {
+  return expect(page.getByTestId('backup-status')).toHaveText('Everything is backed up', {
+    timeout: 60_000,
+  });
+}
+
+/** Returns the SHA-256 of each file in the preview's documents directory, thumbnails aside. */
+export function readFileChecksums(page: Page) {
+  return page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle('documents');
+    const checksums: Record<string, string> = {};
+    for await (const name of directory.keys()) {
+      if (name.includes('thumbnail')) continue;
+      const file = await (await directory.getFileHandle(name)).getFile();
+      const digest = await crypto.subtle.digest('SHA-256', await file.arrayBuffer());
+      checksums[name] = btoa(String.fromCharCode(...new Uint8Array(digest)));
+    }
+    return checksums;
+  });
+}
