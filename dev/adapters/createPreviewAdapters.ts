@@ -6,11 +6,13 @@ import { createPreviewDrawingAdapters } from './createPreviewDrawingAdapters';
 import { createPreviewNotesAdapters } from './createPreviewNotesAdapters';
 import { createPreviewBackupAdapters } from './createPreviewBackupAdapters';
 import { createPreviewLibraryAdapters } from './createPreviewLibraryAdapters';
+import { createPreviewAgendaAdapters } from './createPreviewAgendaAdapters';
 
 export function createPreviewAdapters(): Adapters {
   const core = createPreviewCoreAdapters();
   return {
     ...core,
+    ...createPreviewAgendaAdapters(),
     ...createPreviewLibraryAdapters(),
     ...createPreviewBackupAdapters(),
     ...createPreviewNotesAdapters(),

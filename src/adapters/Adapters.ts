@@ -11,6 +11,7 @@ import type { DrawingAdapters } from './DrawingAdapters';
 import type { NotesAdapters } from './NotesAdapters';
 import type { BackupAdapters } from './BackupAdapters';
 import type { LibraryAdapters } from './LibraryAdapters';
+import type { AgendaAdapters } from './AgendaAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;
@@ -27,4 +28,5 @@ export type Adapters = CoreAdapters &
   DrawingAdapters &
   NotesAdapters &
   BackupAdapters &
-  LibraryAdapters;
+  LibraryAdapters &
+  AgendaAdapters;

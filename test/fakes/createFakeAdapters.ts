@@ -7,6 +7,7 @@ import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
 import { createFakeNotesAdapters } from './createFakeNotesAdapters';
 import { createFakeBackupAdapters } from './createFakeBackupAdapters';
 import { createFakeLibraryAdapters } from './createFakeLibraryAdapters';
+import { createFakeAgendaAdapters } from './createFakeAgendaAdapters';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -14,6 +15,7 @@ export function createFakeAdapters(sqlite = new FakeSqlite()) {
   const core = createFakeCoreAdapters(sqlite);
   return {
     ...core,
+    ...createFakeAgendaAdapters(),
     ...createFakeLibraryAdapters(core),
     ...createFakeBackupAdapters(),
     ...createFakeNotesAdapters(),

@@ -6,10 +6,12 @@ import { createNativeDrawingAdapters } from './createNativeDrawingAdapters';
 import { createNativeNotesAdapters } from './createNativeNotesAdapters';
 import { createNativeBackupAdapters } from './createNativeBackupAdapters';
 import { createNativeLibraryAdapters } from './createNativeLibraryAdapters';
+import { createNativeAgendaAdapters } from './createNativeAgendaAdapters';
 
 export function createNativeAdapters(): Adapters {
   return {
     ...nativeCoreAdapters,
+    ...createNativeAgendaAdapters(),
     ...createNativeLibraryAdapters(),
     ...createNativeBackupAdapters(),
     ...createNativeNotesAdapters(),
