@@ -5,6 +5,7 @@ import { createFolder } from '../../src/services/folders';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import type { ClassEntry, FolderColor } from '../../src/types/records';
 import { toCalendarDate } from '../../src/utils/calendarDate';
+import { addSampleItem } from './agenda';
 import { addSampleRecording } from './audio';
 import { addSamplePhoto, addSampleVideo } from './camera';
 import { addSampleDrawing } from './drawing';
@@ -52,7 +53,7 @@ export async function loadSampleNotebook(context: ServiceContext): Promise<void>
     daysSinceLastClass: 2,
     titles: ['Living things', 'The microscope', 'The cell'],
   });
-  await createSubject(context, {
+  const history = await createSubject(context, {
     name: 'History',
     color: 'amber',
     daysSinceLastClass: 3,
@@ -75,6 +76,17 @@ export async function loadSampleNotebook(context: ServiceContext): Promise<void>
     color: 'teal',
     daysSinceLastClass: 6,
     titles: ['Rivers'],
+  });
+
+  await addSampleItem(context, biology, { title: 'Cell diagram', dayOffset: -2, hours: 9 });
+  await addSampleItem(context, maths, { title: 'Exercises 4 to 9', dayOffset: 0, hours: 18 });
+  await addSampleItem(context, spanish, { title: 'Record the poem', dayOffset: 0, hours: 20 });
+  await addSampleItem(context, history, { title: 'Read chapter 3', dayOffset: 3, hours: 8 });
+  await addSampleItem(context, history, {
+    title: 'Bring a ruler',
+    dayOffset: -1,
+    hours: 8,
+    isDone: true,
   });
 
   await fillMathsClass(context, maths.id);

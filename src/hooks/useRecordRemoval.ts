@@ -7,7 +7,13 @@ import {
   useRestoreRecordMutation,
 } from '../store/endpoints/deletion';
 import type { FolderSummary } from '../types/notebook';
-import { type Actor, type Block, type ClassEntry, type RecordReference } from '../types/records';
+import {
+  type Actor,
+  type AgendaItem,
+  type Block,
+  type ClassEntry,
+  type RecordReference,
+} from '../types/records';
 import { useConfirm } from './useConfirm';
 import { useDialog } from './useDialog';
 import { useProtectedAction } from './useProtectedAction';
@@ -19,6 +25,8 @@ type RecordRemoval = {
   removeFolder(folder: FolderSummary): Promise<boolean>;
   removeClass(classEntry: Pick<ClassEntry, 'id' | 'number'>): Promise<boolean>;
   removeBlock(block: Block, actor: Actor): Promise<boolean>;
+  /** Does not ask first. */
+  removeAgendaItem(item: AgendaItem): Promise<boolean>;
 };
 
 export function useRecordRemoval(): RecordRemoval {
@@ -98,6 +106,9 @@ export function useRecordRemoval(): RecordRemoval {
         )
       );
     },
+
+    removeAgendaItem: ({ id }) =>
+      runRemoval((actor) => deleteWithUndo({ type: 'agendaItem', id }, actor, t('agenda.deleted'))),
 
     async removeBlock({ id, content }, actor) {
       const title = t(`notebook.block.deleteTitle.${content.kind}`);

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
+import { ReminderTapHandler } from '../components/agenda/ReminderTapHandler';
 import { AudioNotices } from '../components/audio/AudioNotices';
 import { BackupNotices } from '../components/backup/BackupNotices';
 import { CaptureNotices } from '../components/camera/CaptureNotices';
@@ -23,6 +24,7 @@ export function NavigationRoot(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <OverlayProvider>
         <RootStack />
+        <ReminderTapHandler />
         <AudioNotices />
         <BackupNotices />
         <CaptureNotices />

@@ -1,13 +1,13 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActor } from '../../hooks/useActor';
+import { useClassOptions } from '../../hooks/useClassOptions';
+import { useFolderOptions } from '../../hooks/useFolderOptions';
 import { useShowError } from '../../hooks/useShowError';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useMoveBlockMutation } from '../../store/endpoints/blocks';
-import { useGetClassQuery, useListClassesQuery } from '../../store/endpoints/classEntries';
-import { useListFoldersQuery } from '../../store/endpoints/folders';
+import { useGetClassQuery } from '../../store/endpoints/classEntries';
 import { SECTIONS, type Block } from '../../types/records';
 import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
@@ -29,12 +29,11 @@ export function MoveBlockSheet({ block, onClose }: MoveBlockSheetProps): ReactEl
   const [section, setSection] = useState(block.section);
 
   const folderId = pickedFolderId ?? currentClass?.folder.id;
-  const { data: folders = [] } = useListFoldersQuery();
-  const { currentData: classes = [] } = useListClassesQuery(
-    folderId ? { folderId, sort: 'number' } : skipToken,
-  );
+  const folderOptions = useFolderOptions();
+  const classOptions = useClassOptions(folderId);
   // After a change of folder, its latest class is selected.
-  const classId = (classes.find(({ id }) => id === pickedClassId) ?? classes[0])?.id;
+  const classId = (classOptions.find(({ value }) => value === pickedClassId) ?? classOptions[0])
+    ?.value;
   const sections = SECTIONS.filter((name) => name !== 'teacher' || block.authorRole === 'teacher');
 
   async function moveToClass(targetClassId: string): Promise<void> {
@@ -63,22 +62,19 @@ export function MoveBlockSheet({ block, onClose }: MoveBlockSheetProps): ReactEl
     >
       <SelectField
         label={t('notebook.block.moveFolder')}
-        options={folders
-          .filter(({ classCount }) => classCount > 0)
-          .map(({ id, name, color }) => ({ value: id, label: name, icon: 'folder', color }))}
-        value={folderId ?? null}
+        options={folderOptions}
+        value={folderId}
         testID="move-block-folder"
-        onChange={(value) => setPickedFolderId(value ?? undefined)}
+        onChange={setPickedFolderId}
       />
       <SelectField
         label={t('notebook.block.moveClass')}
-        options={classes.map(({ id, number, title }) => ({
-          value: id,
-          label: [t('common.className', { number }), title].filter(Boolean).join(' · '),
-        }))}
-        value={classId ?? null}
+        options={classOptions}
+        value={classId}
+        placeholder={t('notebook.folder.emptyTitle')}
+        disabled={!classId}
         testID="move-block-class"
-        onChange={(value) => value && setPickedClassId(value)}
+        onChange={setPickedClassId}
       />
       <ChipGroup
         label={t('notebook.block.moveSection')}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { radius, spacing } from '../../config/tokens';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { FolderSummary } from '../../types/notebook';
+import { FolderNextDue } from '../agenda/FolderNextDue';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -41,6 +42,7 @@ export const FolderCard = memo(function FolderCard({
             {t('notebook.folder.classCount', { count: folder.classCount })}
           </Text>
         </View>
+        <FolderNextDue folderId={folder.id} />
       </View>
       <View style={styles.tab} />
     </Touchable>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/tokens';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useCountAgendaGroupsQuery } from '../../store/endpoints/agenda';
 import { useGetLatestClassQuery } from '../../store/endpoints/classEntries';
 import { Button } from '../Button';
 import { GradientBanner } from '../GradientBanner';
@@ -17,11 +18,19 @@ export function TodayBanner(): ReactElement {
   const { formatLongDate } = useFormatters();
   const now = useCurrentTime();
   const { data: latest } = useGetLatestClassQuery();
+  const { data: counts } = useCountAgendaGroupsQuery(now);
+  const dueSummary = (['today', 'overdue'] as const)
+    .filter((group) => counts?.[group])
+    .map((group) => t(`agenda.headline.${group}`, { count: counts?.[group] ?? 0 }))
+    .join(', ');
 
   return (
     <GradientBanner icon="book">
       <Text variant="caption" color="onBannerSecondary">
         {formatLongDate(now)}
+      </Text>
+      <Text variant="heading" color="onBanner">
+        {counts ? dueSummary || t('agenda.headline.none') : ' '}
       </Text>
       {latest && (
         <Button

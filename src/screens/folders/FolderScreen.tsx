@@ -18,6 +18,7 @@ import { spacing } from '../../config/tokens';
 import { AccentProvider } from '../../context/AppThemeContext';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { useClassMenuActions } from '../../hooks/useClassMenuActions';
+import { useFolderAgenda } from '../../hooks/useFolderAgenda';
 import { useShowError } from '../../hooks/useShowError';
 import { useLazyGetNextClassNumberQuery } from '../../store/endpoints/classEntries';
 import { useListFoldersQuery } from '../../store/endpoints/folders';
@@ -47,6 +48,11 @@ function FolderContent({ folder }: { folder: FolderSummary }): ReactElement {
   const [editedClass, setEditedClass] = useState<EditedClass | null>(null);
   const getClassMenuActions = useClassMenuActions({ onEdit: setEditedClass });
   const folderId = folder.id;
+  const agenda = useFolderAgenda(folderId);
+  const counts = [
+    t('notebook.folder.classCount', { count: folder.classCount }),
+    agenda && t('notebook.folder.pendingCount', { count: agenda.pendingCount }),
+  ];
 
   async function openNewClass(): Promise<void> {
     const number = await getNextClassNumber(folderId).unwrap();
@@ -69,7 +75,7 @@ function FolderContent({ folder }: { folder: FolderSummary }): ReactElement {
         {folder.name}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {t('notebook.folder.classCount', { count: folder.classCount })}
+        {counts.filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

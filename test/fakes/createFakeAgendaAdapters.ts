@@ -1,0 +1,5 @@
+import { FakeReminders } from './FakeReminders';
+
+export function createFakeAgendaAdapters() {
+  return { reminders: new FakeReminders() };
+}
