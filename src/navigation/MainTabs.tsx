@@ -7,6 +7,7 @@ import type { TabParamList } from '../types/routes';
 import { MainTabBar } from './MainTabBar';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -22,6 +23,7 @@ export function MainTabs(): ReactElement {
       )}
     >
       <Tab.Screen name="Folders" component={FoldersScreen} />
+      <Tab.Screen name="Agenda" component={AgendaScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
