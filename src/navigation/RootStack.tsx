@@ -20,6 +20,7 @@ import { BackupScreen } from '../screens/backup/BackupScreen';
 import { SignInScreen } from '../screens/backup/SignInScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
 import { GridEditorScreen } from '../screens/grid/GridEditorScreen';
+import { FolderAgendaScreen } from '../screens/agenda/FolderAgendaScreen';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -38,6 +39,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="FolderAgenda" component={FolderAgendaScreen} />
       <Stack.Group
         screenOptions={{
           animation: isReducedMotion ? 'none' : 'slide_from_bottom',
