@@ -14,6 +14,7 @@ import { addTeacherPinListeners } from './listeners/teacherPin';
 import { addCaptureRecoveryListeners } from './listeners/captureRecovery';
 import { addBackupListeners } from './listeners/backup';
 import { addLibraryListeners } from './listeners/library';
+import { addReminderListeners } from './listeners/reminders';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -25,6 +26,7 @@ const LISTENER_GROUPS = [
   addCaptureRecoveryListeners,
   addBackupListeners,
   addLibraryListeners,
+  addReminderListeners,
 ];
 
 /** Resolves when the persisted state is loaded. `stopListeners` cancels all background work. */
