@@ -28,10 +28,12 @@ export function SegmentedControl<Value extends OptionValue>({
   const styles = useStyles();
   const metrics = getTextStyle(useTheme(), 'caption');
   const availableWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * spacing.md;
-  const requiredWidth = options.reduce(
-    (total, option) => total + estimateTextWidth(option.label, metrics) + SEGMENT_PADDING,
-    0,
+  const segmentWidths = options.map(
+    (option) => estimateTextWidth(option.label, metrics) + SEGMENT_PADDING,
   );
+  const requiredWidth = segmentWidths.reduce((total, width) => total + width, 0);
+  const pairStyle =
+    Math.max(...segmentWidths) <= availableWidth / 2 ? styles.halfTarget : styles.unevenTarget;
   const splitIndex = Math.ceil(options.length / 2);
   const rows =
     requiredWidth <= availableWidth
@@ -51,7 +53,7 @@ export function SegmentedControl<Value extends OptionValue>({
                 aria-selected={isSelected}
                 onPress={() => onChange(option.value)}
                 testID={option.testID}
-                style={[styles.target, rowOptions.length === 2 && styles.halfTarget]}
+                style={[styles.target, rowOptions.length === 2 && pairStyle]}
               >
                 <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                   <Text
@@ -80,7 +82,8 @@ const useStyles = createThemedStyles(({ colors, colorScheme, cardShadow, isHighC
   },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
-  halfTarget: { minWidth: '40%' },
+  halfTarget: { flexBasis: '45%' },
+  unevenTarget: { minWidth: '40%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
