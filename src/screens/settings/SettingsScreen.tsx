@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExactAlarmRow } from '../../components/agenda/ExactAlarmRow';
 import { BackupSettingsRow } from '../../components/backup/BackupSettingsRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -102,6 +103,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('TeacherPinSettings')}
           testID="settings-teacher-pin"
         />
+        <ExactAlarmRow />
         <BackupSettingsRow />
         <RecentlyDeletedRow />
       </RowGroup>
