@@ -9,6 +9,12 @@ import type { CatalogueScreen } from '../support/screenCatalogue';
 
 export const screens: CatalogueScreen[] = [
   {
+    name: 'folders-empty',
+    options: { sample: false },
+    open: (page) => page.getByTestId('folders-restore').waitFor(),
+  },
+  { name: 'folders', open: (page) => page.getByTestId('folders-continue').waitFor() },
+  {
     name: 'folder-editor',
     async open(page) {
       await page.getByTestId('folders-add').click();

@@ -60,6 +60,8 @@ export async function openScreen(page: Page, screen: CatalogueScreen, variant: V
   await screen.open(page, t);
   await page.evaluate(async () => {
     await document.fonts.ready;
+    // A lazy image that is off screen never decodes.
+    for (const image of document.images) image.loading = 'eager';
     await Promise.allSettled([...document.images].map((image) => image.decode()));
   });
 }

@@ -12,6 +12,7 @@ import type { Block } from '../../types/records';
 import { getCaption } from '../../utils/blockContent';
 import { BlockUploadStatus } from '../backup/BlockUploadStatus';
 import { Card } from '../Card';
+import { ExportSheet } from '../export/ExportSheet';
 import { Text } from '../Text';
 import { BlockBody } from './BlockBody';
 import { BlockHeader } from './BlockHeader';
@@ -37,9 +38,10 @@ export const BlockCard = memo(function BlockCard({
   const drag = useReorderableDrag();
   const showMenu = useActionMenu();
   const canEdit = useCanEditBlock(block);
-  const [openSheet, setOpenSheet] = useState<'caption' | 'move' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'caption' | 'export' | 'move' | null>(null);
   const getMenuActions = useBlockMenuActions(block, {
     onEditCaption: () => setOpenSheet('caption'),
+    onSharePdf: () => setOpenSheet('export'),
     onMove: () => setOpenSheet('move'),
     onMoveUp: index === 0 ? null : () => onMoveToIndex(block, index - 1),
     onMoveDown: isLast ? null : () => onMoveToIndex(block, index + 1),
@@ -77,6 +79,12 @@ export const BlockCard = memo(function BlockCard({
         card
       )}
       {openSheet === 'caption' && <CaptionSheet block={block} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'export' && (
+        <ExportSheet
+          scope={{ type: 'block', blockId: block.id }}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
       {openSheet === 'move' && <MoveBlockSheet block={block} onClose={() => setOpenSheet(null)} />}
     </>
   );
