@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addBlock, openLatestClass, openNewClass } from '../notebook';
-import { fillLongDivision, fillSubtraction } from '../support/grid';
+import { fillLongDivision, fillSubtraction, pressGridTool } from '../support/grid';
 import type { CatalogueScreen } from '../support/screenCatalogue';
 
 async function openNewGrid(page: Page) {
@@ -41,6 +41,6 @@ export const screens: CatalogueScreen[] = [
   createEditorScreen('division', fillLongDivision),
   createEditorScreen('symbols', (page) => page.getByTestId('grid-key-symbols').click()),
   createEditorScreen('letters', (page) => page.getByTestId('grid-key-letters').click()),
-  createEditorScreen('lines', (page) => page.getByTestId('grid-line').click()),
+  createEditorScreen('lines', (page) => pressGridTool(page, 'grid-line')),
   createEditorScreen('size', (page) => page.getByTestId('grid-size').click()),
 ];

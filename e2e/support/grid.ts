@@ -23,13 +23,20 @@ export async function typeCarry(page: Page, digit: string) {
   await pressGridKeys(page, digit);
 }
 
+/** With large text, the tool is in the More menu. */
+export async function pressGridTool(page: Page, testId: string) {
+  await page.getByTestId('grid-carry').waitFor();
+  if (await page.getByTestId('grid-more').isVisible()) await page.getByTestId('grid-more').click();
+  await page.getByTestId(testId).click();
+}
+
 export async function chooseCursorMove(page: Page, cursorMove: GridCursorMove) {
-  await page.getByTestId('grid-cursor-move').click();
+  await pressGridTool(page, 'grid-cursor-move');
   await page.getByTestId(`grid-cursor-move-${cursorMove}`).click();
 }
 
 export async function drawLine(page: Page, kind: LineKind) {
-  await page.getByTestId('grid-line').click();
+  await pressGridTool(page, 'grid-line');
   await page.getByTestId(`grid-line-${kind}`).click();
 }
 
@@ -54,7 +61,7 @@ export async function fillSubtraction(page: Page) {
   await typeFromCell(page, 2, 1, '-17');
   await drawLine(page, 'underRow');
   await getGridCell(page, 1, 2).click();
-  await page.getByTestId('grid-cross-out').click();
+  await pressGridTool(page, 'grid-cross-out');
   await typeCarry(page, '4');
   await getGridCell(page, 1, 3).click();
   await typeCarry(page, '1');

@@ -27,6 +27,8 @@ import { GridSizeSheet } from './GridSizeSheet';
 import { GridTextInput } from './GridTextInput';
 import { GridTools } from './GridTools';
 
+const MIN_REGULAR_HEIGHT = 760;
+
 type GridEditorProps = { params: BlockEditorParams; editable: EditableBlock };
 
 export function GridEditor({ params, editable }: GridEditorProps): ReactElement {
@@ -42,6 +44,7 @@ export function GridEditor({ params, editable }: GridEditorProps): ReactElement 
 
   const { grid, cursor } = state.history.present;
   const isLandscape = width > height;
+  const isCompact = height < MIN_REGULAR_HEIGHT;
   const activeCellDescription = describeCell(t, cursor, getCell(grid, cursor));
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(activeCellDescription);
@@ -116,8 +119,12 @@ export function GridEditor({ params, editable }: GridEditorProps): ReactElement 
               <GridTextInput {...inputProps} onUseKeypad={() => setIsUsingKeyboard(false)} />
             ) : (
               <>
-                <GridTools {...inputProps} />
-                <GridKeypad {...inputProps} onUseKeyboard={() => setIsUsingKeyboard(true)} />
+                <GridTools {...inputProps} isCollapsed={isCompact || isLargeText} />
+                <GridKeypad
+                  {...inputProps}
+                  isCompact={isCompact}
+                  onUseKeyboard={() => setIsUsingKeyboard(true)}
+                />
               </>
             )}
           </ScrollView>

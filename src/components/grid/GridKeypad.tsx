@@ -1,6 +1,6 @@
 import { useState, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../../config/tokens';
 import { useAppSelector } from '../../store/hooks';
@@ -59,13 +59,18 @@ const ARROWS = [
 type GridKeypadProps = {
   state: GridEditorState;
   dispatch: Dispatch<GridAction>;
+  isCompact: boolean;
   onUseKeyboard: () => void;
 };
 
-export function GridKeypad({ state, dispatch, onUseKeyboard }: GridKeypadProps): ReactElement {
+export function GridKeypad({
+  state,
+  dispatch,
+  isCompact,
+  onUseKeyboard,
+}: GridKeypadProps): ReactElement {
   const { t } = useTranslation();
   const cursorMove = useAppSelector(({ settings }) => settings.gridCursorMove);
-  const isCompact = useWindowDimensions().height < 760;
   const [isSymbolPage, setIsSymbolPage] = useState(false);
 
   function renderCharacterKey(name: KeyName): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../config/icons';
 import { spacing } from '../../config/tokens';
@@ -17,7 +17,7 @@ import { OptionSheet } from '../OptionSheet';
 const CURSOR_MOVES = ['stay', 'right', 'left', 'down'] as const;
 
 const CURSOR_MOVE_ICONS: Record<GridCursorMove, IconName> = {
-  stay: 'square-outline',
+  stay: 'locate-outline',
   right: 'arrow-forward',
   left: 'arrow-back',
   down: 'arrow-down',
@@ -37,9 +37,14 @@ const INSERTIONS = [
   ['duplicateRow', 'copy'],
 ] as const;
 
-type GridToolsProps = { state: GridEditorState; dispatch: Dispatch<GridAction> };
+type GridToolsProps = {
+  state: GridEditorState;
+  dispatch: Dispatch<GridAction>;
+  /** Puts every tool but Carry in a menu, to leave the height to the grid. */
+  isCollapsed: boolean;
+};
 
-export function GridTools({ state, dispatch }: GridToolsProps): ReactElement {
+export function GridTools({ state, dispatch, isCollapsed }: GridToolsProps): ReactElement {
   const { t } = useTranslation();
   const showMenu = useActionMenu();
   const dispatchToStore = useAppDispatch();
@@ -76,21 +81,36 @@ export function GridTools({ state, dispatch }: GridToolsProps): ReactElement {
     showMenu({ title: t('grid.rowNumber', { row: cursor.row + 1 }), actions });
   }
 
+  const moveTool = {
+    label: t(`grid.cursorMoves.${cursorMove}`),
+    icon: CURSOR_MOVE_ICONS[cursorMove],
+    testID: 'grid-cursor-move',
+    onPress: () => setIsChoosingMove(true),
+  };
+  const moveDescription = `${t('grid.cursorMove')}: ${moveTool.label}`;
+  const lineTool = { label: t('grid.line'), testID: 'grid-line', onPress: showLineMenu };
+  const rowTool = { label: t('grid.row'), testID: 'grid-row', onPress: showRowMenu };
+  const crossOutTool = {
+    label: t('grid.crossOut'),
+    testID: 'grid-cross-out',
+    onPress: () => dispatch({ type: 'toggleCrossOut' }),
+  };
+  const canCrossOut = activeCell.value !== '' || activeCell.isCrossedOut;
+
+  function showToolMenu(): void {
+    showMenu({
+      title: t('common.moreActions'),
+      actions: [
+        { ...lineTool, icon: 'remove' },
+        ...(canCrossOut ? [{ ...crossOutTool, icon: 'close' as const }] : []),
+        { ...rowTool, icon: 'menu' },
+        { ...moveTool, label: moveDescription },
+      ],
+    });
+  }
+
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
-      <Chip
-        label={t(`grid.cursorMoves.${cursorMove}`)}
-        aria-label={`${t('grid.cursorMove')}: ${t(`grid.cursorMoves.${cursorMove}`)}`}
-        icon={CURSOR_MOVE_ICONS[cursorMove]}
-        isSelected={cursorMove !== 'stay'}
-        testID="grid-cursor-move"
-        onPress={() => setIsChoosingMove(true)}
-      />
+    <View style={styles.chips}>
       <Chip
         role="checkbox"
         label={t('grid.carry')}
@@ -98,16 +118,21 @@ export function GridTools({ state, dispatch }: GridToolsProps): ReactElement {
         testID="grid-carry"
         onPress={() => dispatch({ type: 'toggleCarryMode' })}
       />
-      <Chip label={t('grid.line')} testID="grid-line" onPress={showLineMenu} />
-      <Chip
-        role="checkbox"
-        label={t('grid.crossOut')}
-        isSelected={activeCell.isCrossedOut}
-        disabled={activeCell.value === '' && !activeCell.isCrossedOut}
-        testID="grid-cross-out"
-        onPress={() => dispatch({ type: 'toggleCrossOut' })}
-      />
-      <Chip label={t('grid.row')} testID="grid-row" onPress={showRowMenu} />
+      {isCollapsed ? (
+        <Chip label={t('grid.more')} testID="grid-more" onPress={showToolMenu} />
+      ) : (
+        <>
+          <Chip {...lineTool} />
+          <Chip
+            {...crossOutTool}
+            role="checkbox"
+            isSelected={activeCell.isCrossedOut}
+            disabled={!canCrossOut}
+          />
+          <Chip {...rowTool} />
+          <Chip {...moveTool} aria-label={moveDescription} isSelected={cursorMove !== 'stay'} />
+        </>
+      )}
       {isChoosingMove && (
         <OptionSheet
           title={t('grid.cursorMove')}
@@ -122,11 +147,16 @@ export function GridTools({ state, dispatch }: GridToolsProps): ReactElement {
           onClose={() => setIsChoosingMove(false)}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });
