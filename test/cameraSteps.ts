@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listSectionBlocks } from '../src/db/repositories/blocks';
 import type { ServiceContext } from '../src/services/ServiceContext';
@@ -56,5 +56,7 @@ export async function startVideoRecording() {
 
 /** Jest performs no layout. */
 export function setLayoutSize(testId: string, width: number, height: number) {
-  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width, height } } });
+  const event = { nativeEvent: { layout: { width, height } } };
+  // Gesture Handler picks up the callbacks of the new render in a microtask.
+  return act(async () => fireEvent(screen.getByTestId(testId), 'layout', event));
 }

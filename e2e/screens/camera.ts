@@ -33,6 +33,7 @@ async function openPhotoViewer(page: Page) {
 
 async function openVideoPlayer(page: Page) {
   await openLatestClass(page, 'summaries');
+  await getVisible(page, 'block-video').locator('img').waitFor();
   await getVisible(page, 'block-video').click();
   await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 1);
 }

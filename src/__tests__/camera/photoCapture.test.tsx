@@ -90,7 +90,7 @@ describe('the crop', () => {
   it('follows a dragged corner', async () => {
     const { listContents } = await openTestClass();
     await takePhoto();
-    setLayoutSize('crop-canvas', 448, 348);
+    await setLayoutSize('crop-canvas', 448, 348);
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('crop-right-bottom'), [
@@ -177,6 +177,26 @@ describe('the gallery', () => {
     await saveAndReturnToClass();
 
     expect(await listContents()).toHaveLength(1);
+  });
+
+  it('keeps teacher mode while Android shows the picker', async () => {
+    const { adapters, listBlocks } = await openTestClass({ section: 'teacher' });
+    const uri = adapters.fileStorage.addExternalFile(await createJpeg(), 'jpg');
+    const pick = jest.spyOn(adapters.mediaPicker, 'pick');
+    let closePicker = () => {};
+    pick.mockReturnValue(
+      new Promise((resolve) => (closePicker = () => resolve([{ kind: 'photo', uri }]))),
+    );
+    for (const id of ['teacher-enter', 'class-add-photo', 'camera-gallery']) await pressTestId(id);
+    await waitFor(() => expect(pick).toHaveBeenCalled());
+
+    await emitAppState('background');
+    await emitAppState('active');
+    closePicker();
+    await saveAndReturnToClass();
+
+    expect(await listBlocks()).toMatchObject([{ authorRole: 'teacher' }]);
+    expect(screen.queryByTestId('teacher-enter')).toBeNull();
   });
 
   it('stays on the camera when the pick is cancelled', async () => {

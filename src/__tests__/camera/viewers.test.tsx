@@ -14,7 +14,7 @@ async function openPhoto() {
   await openTestClass({ createContent: (context) => createPhotoContent(context, 'The board') });
   fireEvent.press(await screen.findByRole('button', { name: 'The board' }));
   await screen.findByTestId('viewer-viewport');
-  setLayoutSize('viewer-viewport', 400, 600);
+  await setLayoutSize('viewer-viewport', 400, 600);
 }
 
 function performGesture(testId: string, update: object) {

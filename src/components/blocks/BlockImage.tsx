@@ -49,7 +49,6 @@ export function BlockImage({
 
   return (
     <>
-      {' '}
       <Touchable
         aria-label={label}
         accessibilityHint={t('viewer.openHint')}
@@ -61,7 +60,7 @@ export function BlockImage({
         {uri && (
           <Image
             source={{ uri }}
-            alt=""
+            accessibilityLabel=""
             contentFit="contain"
             cachePolicy="memory"
             recyclingKey={fileId}

@@ -37,7 +37,6 @@ export function VideoBlockBody({ block, onLongPress }: BlockBodyProps<VideoConte
 
   return (
     <>
-      {' '}
       <Touchable
         aria-label={t('viewer.videoLabel', {
           name: caption ?? t('common.blockKinds.video'),
@@ -52,7 +51,7 @@ export function VideoBlockBody({ block, onLongPress }: BlockBodyProps<VideoConte
         {posterUri && (
           <Image
             source={{ uri: posterUri }}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="memory"
             recyclingKey={fileId}
             style={StyleSheet.absoluteFill}

@@ -87,7 +87,13 @@ export function CropEdgeButtons({
 }
 
 const styles = StyleSheet.create({
-  panel: { width: '100%', maxWidth: 320, alignSelf: 'center', gap: spacing.xs },
+  panel: {
+    width: '100%',
+    maxWidth: 320,
+    alignSelf: 'center',
+    gap: spacing.xs,
+    marginBottom: spacing.sm,
+  },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   value: { flex: 1 },
 });

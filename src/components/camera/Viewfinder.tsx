@@ -64,7 +64,7 @@ export function Viewfinder({ isLandscape, ...cameraProps }: ViewfinderProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  area: { flex: 1, marginHorizontal: spacing.sm, alignItems: 'center', justifyContent: 'center' },
   preview: {
     position: 'absolute',
     overflow: 'hidden',

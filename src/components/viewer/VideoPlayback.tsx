@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,10 +14,13 @@ type VideoPlaybackProps = { uri: string; caption: string | null };
 
 export function VideoPlayback({ uri, caption }: VideoPlaybackProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { VideoPlayer } = useAdapters();
   const playerRef = useRef<VideoPlayerHandle>(null);
   const playback = useExclusivePlayback(() => playerRef.current?.pause());
   const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => navigation.addListener('blur', () => playerRef.current?.pause()), [navigation]);
 
   function handleError(): void {
     playback.release();
