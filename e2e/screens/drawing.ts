@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { addBlock, openLatestClass, openNewClass } from '../notebook';
 import {
@@ -34,7 +34,14 @@ export const screens: CatalogueScreen[] = [
     name: 'editor',
     async open(page) {
       await openLatestClass(page);
-      await page.getByTestId('drawing-edit').first().click();
+      await page.getByTestId('class-block-text').first().hover();
+      const editButton = page.getByTestId('drawing-edit');
+      // The list mounts a block only when it is near the screen.
+      await expect(async () => {
+        await page.mouse.wheel(0, 400);
+        await editButton.waitFor({ timeout: 500 });
+      }).toPass();
+      await editButton.click();
       await locatePage(page, 3 / 2);
     },
   },

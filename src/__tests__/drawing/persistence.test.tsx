@@ -20,11 +20,13 @@ import { openLatestClass, pressTestId } from '../../../test/notebookNavigation';
 import { emitAppState } from '../../../test/renderApp';
 import { renderNewDrawing, renderSection } from '../../../test/renderDrawingEditor';
 import { listDrafts } from '../../db/repositories/drafts';
+import { updateMediaFile } from '../../db/repositories/mediaFiles';
 import { getRecord } from '../../db/repositories/records';
 import { deleteRecord, purgeRecords } from '../../services/deletion';
 import type { DrawingContent } from '../../types/blockContent';
 import type { Stroke } from '../../types/drawing';
 import { STUDENT_ACTOR, type BlockTarget } from '../../types/records';
+import { getFileIds } from '../../utils/blockContent';
 
 const DOT: Stroke = { tool: 'pen', color: 'blue', size: 22, points: [[300, 400, 0.5]] };
 const BLUE_INK = [29, 91, 201];
@@ -221,6 +223,20 @@ describe('a drawing that cannot be loaded', () => {
     expect(await context.database.read((session) => getRecord(session, 'block', block.id))).toEqual(
       block,
     );
+  });
+
+  it('offers to download a restored photo before writing over it', async () => {
+    const { context, seeded: photo } = await renderSection(createBoardPhotoBlock);
+    const [fileId] = getFileIds(photo.content);
+    await context.database.write((session) =>
+      updateMediaFile(session, fileId!, { state: 'remote' }),
+    );
+
+    await pressTestId('class-block-menu');
+    await pressTestId('block-menu-write-over');
+
+    expect(await screen.findByText('The photo is in your backup')).toBeOnTheScreen();
+    expect(screen.getByTestId('remote-file-download')).toBeOnTheScreen();
   });
 
   it('does not open without its photo', async () => {

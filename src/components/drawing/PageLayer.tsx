@@ -48,6 +48,7 @@ export const PageLayer = memo(function PageLayer({
   const isZoomed = zoom > 1;
 
   // Zoomed ink is painted for the visible area. During a pinch, the whole page's ink surrounds it.
+  // A Group with `invertClip` needs a `clip`, or Skia restores the page transform too early.
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
       <Group transform={liveTransform}>

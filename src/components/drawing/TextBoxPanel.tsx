@@ -5,6 +5,7 @@ import { radius } from '../../config/tokens';
 import { useTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { DrawingEditorModel } from '../../hooks/drawing/useDrawingEditor';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { InkColor, MeasuredTextBox } from '../../types/drawing';
 import { Touchable } from '../Touchable';
 import { InkColorPicker } from './InkColorPicker';
@@ -24,6 +25,7 @@ export function TextBoxPanel({ editor, selection }: TextBoxPanelProps): ReactNod
   const { colors } = useTheme();
   const { textTool, tools } = editor;
   const { box } = selection;
+  useAnnouncement(t('drawing.text.selected', { text: box.text }));
 
   function setColor(color: InkColor): void {
     textTool.replace({ ...box, color });

@@ -54,7 +54,7 @@ export function ToolButton({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText, isHighContrast }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     flexGrow: 1,
     flexShrink: 1,
@@ -67,8 +67,6 @@ const useStyles = createThemedStyles(({ colors, isLargeText, isHighContrast }) =
   },
   checkedButton: {
     backgroundColor: colors.primaryTint,
-    ...((isLargeText || isHighContrast) && {
-      boxShadow: `inset 0px 0px 0px 2px ${colors.primary}`,
-    }),
+    boxShadow: `inset 0px 0px 0px 1.5px ${colors.primary}`,
   },
 }));

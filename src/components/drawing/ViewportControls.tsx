@@ -91,7 +91,7 @@ export function ViewportControls({ editor }: { editor: DrawingEditorModel }): Re
   );
 }
 
-const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
+const useStyles = createThemedStyles(({ colors, raisedShadow }) => ({
   strip: {
     position: 'absolute',
     left: spacing.md,
@@ -108,7 +108,7 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
     flexDirection: 'row',
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
-    boxShadow: cardShadow,
+    boxShadow: raisedShadow,
   },
   fingerButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -45,11 +45,10 @@ export function paintCenteredImage(canvas: SkCanvas, image: SkImage, container: 
   // Rounding up covers a container whose aspect ratio was rounded from the image's.
   const width = Math.min(Math.ceil(imageSize.width * scale + 1), container.width);
   const height = Math.min(Math.ceil(imageSize.height * scale + 1), container.height);
-  canvas.drawImageRectOptions(
-    image,
-    { x: 0, y: 0, ...imageSize },
-    { x: (container.width - width) / 2, y: (container.height - height) / 2, width, height },
-    FilterMode.Linear,
-    MipmapMode.Linear,
-  );
+  canvas.save();
+  canvas.translate((container.width - width) / 2, (container.height - height) / 2);
+  canvas.scale(width / imageSize.width, height / imageSize.height);
+  // On a phone, drawImageRectOptions samples strictly, which turns mipmaps off and aliases print.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  canvas.restore();
 }
