@@ -1,13 +1,11 @@
-import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
 import { RichEditor } from 'react-native-pell-rich-editor';
 
-import { FONT_ASSETS } from '../../config/fonts';
 import { reportError } from '../../lib/sentry';
-import { createFontFaceCss, type EditorFontName } from '../../utils/richText/editorStyle';
+import { createFontFaceCss } from '../../utils/richText/editorStyle';
 import { createPageScript, getActiveFormats, PELL_OPTIONS } from '../../utils/richText/pellPage';
 import type { RichTextEditorProps } from '../NotesAdapters';
+import { loadFontDataUrl } from './loadFontDataUrl';
 
 export function NativeRichTextEditor(props: RichTextEditorProps): ReactNode {
   const [fontFaceCss, setFontFaceCss] = useState<string | null>(null);
@@ -71,10 +69,4 @@ function PellEditor({
       onRenderProcessGone={onProcessGone}
     />
   );
-}
-
-// The page's origin is about:blank, which may not read file URLs.
-async function loadFontDataUrl(assetName: EditorFontName): Promise<string> {
-  const { localUri, uri } = await Asset.fromModule(FONT_ASSETS[assetName]).downloadAsync();
-  return `data:font/ttf;base64,${await new File(localUri ?? uri).base64()}`;
 }

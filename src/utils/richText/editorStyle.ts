@@ -18,7 +18,7 @@ const EDITOR_FONT_FACES = [
   { assetName: FONT_FAMILIES.semibold, family: FONT_FAMILIES.semibold, weight: 400 },
 ] as const;
 
-export type EditorFontName = (typeof EDITOR_FONT_FACES)[number]['assetName'];
+type EditorFontName = (typeof EDITOR_FONT_FACES)[number]['assetName'];
 
 /** A WebView cannot use the fonts that the app has loaded, so its page declares them again. */
 export async function createFontFaceCss(
