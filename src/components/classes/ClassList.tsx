@@ -37,6 +37,7 @@ export function ClassList({
   }
   return (
     <FlashList
+      testID="folder-class-list"
       data={summaries}
       keyExtractor={({ id }) => id}
       // Maintaining the position would hide a new class above the first visible row.
