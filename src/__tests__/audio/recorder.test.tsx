@@ -65,7 +65,7 @@ describe('recording', () => {
     const { adapters, captureUntil, listBlocks } = await openRecorder();
     await captureUntil(4);
 
-    await pressButton('Discard recording');
+    fireEvent.press(screen.getByRole('button', { name: 'Discard recording' }));
     await pressButton('Discard');
     await screen.findByTestId('class-add-audio');
 

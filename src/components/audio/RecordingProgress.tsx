@@ -23,10 +23,7 @@ export function RecordingProgress(): ReactNode {
   const isLive = status === 'recording';
 
   return (
-    <ScrollView
-      tabIndex={0}
-      contentContainerStyle={[styles.content, isLargeText && styles.compactContent]}
-    >
+    <ScrollView contentContainerStyle={[styles.content, isLargeText && styles.compactContent]}>
       <Badge
         label={t(`audio.status.${status === 'idle' ? 'starting' : status}`)}
         icon={isLive ? 'ellipse' : 'ellipse-outline'}
