@@ -2,11 +2,8 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { MAX_AGENDA_TITLE_LENGTH } from '../../config/limits';
-import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
 import { useClassOptions } from '../../hooks/useClassOptions';
 import { useFolderOptions } from '../../hooks/useFolderOptions';
 import { useReminderPermissions } from '../../hooks/useReminderPermissions';
@@ -34,7 +31,6 @@ export function AgendaEditorSheet({
   children,
 }: AgendaEditorSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const showError = useShowError();
   const { requestPermissions } = useReminderPermissions();
   const [saveAgendaItem] = useSaveAgendaItemMutation();
@@ -57,7 +53,6 @@ export function AgendaEditorSheet({
     }
   }
 
-  const fieldStyle = !isLargeText && styles.column;
   return (
     <FormSheet
       title={t(item.id ? 'agenda.edit' : 'agenda.add')}
@@ -76,33 +71,27 @@ export function AgendaEditorSheet({
         autoFocus={!item.title}
         testID="agenda-editor-title"
       />
-      <View style={[styles.parents, !isLargeText && styles.columns]}>
-        <View style={fieldStyle}>
-          <SelectField
-            label={t('agenda.folder')}
-            options={folderOptions}
-            value={folderId.value}
-            error={folderState.error && t('agenda.folderRequired')}
-            testID="agenda-editor-folder"
-            onChange={(newFolderId) => {
-              if (newFolderId !== folderId.value) {
-                folderId.onChange(newFolderId);
-                classId.onChange(null);
-              }
-            }}
-          />
-        </View>
-        <View style={fieldStyle}>
-          <SelectField<string | null>
-            label={t('agenda.class')}
-            options={[{ value: null, label: t('agenda.noClass') }, ...classOptions]}
-            value={classId.value}
-            disabled={classOptions.length === 0}
-            testID="agenda-editor-class"
-            onChange={classId.onChange}
-          />
-        </View>
-      </View>
+      <SelectField
+        label={t('agenda.folder')}
+        options={folderOptions}
+        value={folderId.value}
+        error={folderState.error && t('agenda.folderRequired')}
+        testID="agenda-editor-folder"
+        onChange={(newFolderId) => {
+          if (newFolderId !== folderId.value) {
+            folderId.onChange(newFolderId);
+            classId.onChange(null);
+          }
+        }}
+      />
+      <SelectField<string | null>
+        label={t('agenda.class')}
+        options={[{ value: null, label: t('agenda.noClass') }, ...classOptions]}
+        value={classId.value}
+        disabled={classOptions.length === 0}
+        testID="agenda-editor-class"
+        onChange={classId.onChange}
+      />
       <DueFields control={control} isNewItem={!item.id} />
     </FormSheet>
   );
@@ -119,9 +108,3 @@ function createDefaultValues(item: EditedAgendaItem): AgendaInput {
   } = item;
   return { title, folderId, classId, dueAt, reminderOffsetMin };
 }
-
-const styles = StyleSheet.create({
-  parents: { gap: spacing.md },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-});

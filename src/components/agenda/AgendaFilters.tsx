@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
+import { useTheme } from '../../context/AppThemeContext';
 import { useFolderOptions } from '../../hooks/useFolderOptions';
 import type { AgendaFilter } from '../../types/agenda';
+import type { AgendaStatus } from '../../types/records';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
 import { OptionSheet } from '../OptionSheet';
@@ -16,9 +18,20 @@ type AgendaFiltersProps = { filter: AgendaFilter; onChange: (filter: AgendaFilte
 export function AgendaFilters({ filter, onChange }: AgendaFiltersProps): ReactElement {
   const { t } = useTranslation();
   const folderOptions = useFolderOptions();
-  const [isChoosingFolder, setIsChoosingFolder] = useState(false);
+  const { isLargeText } = useTheme();
+  const [openSheet, setOpenSheet] = useState<'folder' | 'status' | null>(null);
   const folderLabel =
     folderOptions.find(({ value }) => value === filter.folderId)?.label ?? t('agenda.allFolders');
+  const statusLabel = t(`agenda.statuses.${filter.status ?? 'all'}`);
+  const statusProps = {
+    options: STATUSES.map((value) => ({
+      value,
+      label: t(`agenda.statuses.${value ?? 'all'}`),
+      testID: `agenda-filter-${value ?? 'all'}`,
+    })),
+    value: filter.status ?? null,
+    onChange: (status: AgendaStatus | null) => onChange({ ...filter, status }),
+  };
 
   return (
     <View style={styles.filters}>
@@ -28,19 +41,28 @@ export function AgendaFilters({ filter, onChange }: AgendaFiltersProps): ReactEl
         trailingIcon="chevron-down"
         isSelected={Boolean(filter.folderId)}
         testID="agenda-filter-folder"
-        onPress={() => setIsChoosingFolder(true)}
+        onPress={() => setOpenSheet('folder')}
       />
-      <ChipGroup
-        label={t('agenda.status')}
-        options={STATUSES.map((value) => ({
-          value,
-          label: t(`agenda.statuses.${value ?? 'all'}`),
-          testID: `agenda-filter-${value ?? 'all'}`,
-        }))}
-        value={filter.status ?? null}
-        onChange={(status) => onChange({ ...filter, status })}
-      />
-      {isChoosingFolder && (
+      {isLargeText ? (
+        <Chip
+          label={statusLabel}
+          aria-label={`${t('agenda.status')}: ${statusLabel}`}
+          trailingIcon="chevron-down"
+          isSelected={Boolean(filter.status)}
+          testID="agenda-filter-status"
+          onPress={() => setOpenSheet('status')}
+        />
+      ) : (
+        <ChipGroup {...statusProps} label={t('agenda.status')} />
+      )}
+      {openSheet === 'status' && (
+        <OptionSheet
+          {...statusProps}
+          title={t('agenda.status')}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'folder' && (
         <OptionSheet<string | null>
           title={t('agenda.folder')}
           options={[
@@ -49,7 +71,7 @@ export function AgendaFilters({ filter, onChange }: AgendaFiltersProps): ReactEl
           ]}
           value={filter.folderId ?? null}
           onChange={(folderId) => onChange({ ...filter, folderId })}
-          onClose={() => setIsChoosingFolder(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </View>
