@@ -77,11 +77,12 @@ export const screens: CatalogueScreen[] = [
     },
   },
   {
-    name: 'reader-zoomed',
+    // Stays at 1×: beyond that, a word can be wider than the screen and has to break.
+    name: 'reader-zoom-buttons',
     async open(page) {
       await readSummaryAloud(page);
       await page.getByTestId('reader-zoom-toggle').click();
-      await page.getByTestId('zoom-in').click();
+      await page.getByTestId('zoom-in').waitFor();
     },
   },
   {
