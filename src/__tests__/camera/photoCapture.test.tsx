@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -8,10 +8,12 @@ import {
   setLayoutSize,
   takePhoto,
 } from '../../../test/cameraSteps';
+import { createTestContext } from '../../../test/createTestContext';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { createJpeg, createTruncatedJpeg } from '../../../test/imageFixtures';
 import { pressTestId } from '../../../test/notebookNavigation';
 import { emitAppState } from '../../../test/renderApp';
+import { enterPin, setTestPin, TEST_PIN } from '../../../test/teacherPin';
 
 async function pickPhotos(...files: Uint8Array[]) {
   const app = await openTestClass();
@@ -141,6 +143,22 @@ describe('the crop', () => {
     await saveAndReturnToClass();
 
     expect(adapters.fileStorage.files.size).toBe(2);
+  });
+
+  it("saves the photo when the teacher's lock closes the screen", async () => {
+    const adapters = createFakeAdapters();
+    await setTestPin(await createTestContext(adapters));
+    const { listBlocks } = await openTestClass({ adapters, section: 'teacher' });
+    await pressTestId('teacher-enter');
+    await enterPin(TEST_PIN);
+    await takePhoto();
+    await emitAppState('background');
+    await emitAppState('active');
+
+    fireEvent.press(within(await screen.findByTestId('pin-pad')).getByTestId('header-back'));
+
+    await screen.findByTestId('block-image');
+    expect(await listBlocks()).toMatchObject([{ authorRole: 'teacher' }]);
   });
 
   it('keeps the photo when the app is killed, and says so', async () => {

@@ -170,7 +170,7 @@ describe('storage', () => {
   it('warns under 100 MB and links to Recently deleted', async () => {
     const { adapters } = await pressRecordWithFreeBytes(99_999_999);
 
-    fireEvent.press(await screen.findByText('Open Recently deleted'));
+    fireEvent.press(await screen.findByText('Free space in Recently deleted'));
 
     expect(await screen.findByRole('heading', { name: 'Recently deleted' })).toBeOnTheScreen();
     expect(adapters.camera.recording).toBeNull();

@@ -53,7 +53,8 @@ export function CropEditor({ source, capture }: CropEditorProps): ReactElement {
   const position = t('camera.crop.position', { number: totalCount - count + 1, total: totalCount });
   const header = (
     <ScreenHeader
-      title={totalCount > 1 ? position : t('camera.crop.title')}
+      title={t('camera.crop.title')}
+      subtitle={totalCount > 1 ? position : undefined}
       leading="close"
       onLeadingPress={() => void confirmDiscard()}
       actions={

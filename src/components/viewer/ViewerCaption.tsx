@@ -20,6 +20,6 @@ export function ViewerCaption({ caption }: { caption: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginTop: spacing.sm },
+  scroller: { flexGrow: 0, marginVertical: spacing.sm },
   text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -7,6 +7,7 @@ import { BlockViewer } from '../../components/viewer/BlockViewer';
 import { MediaFileLoader } from '../../components/viewer/MediaFileLoader';
 import { MissingFileView } from '../../components/viewer/MissingFileView';
 import { ZoomableImage } from '../../components/viewer/ZoomableImage';
+import { useTheme } from '../../context/AppThemeContext';
 import { useActor } from '../../hooks/useActor';
 import type { Block } from '../../types/records';
 import type { RootScreenProps } from '../../types/routes';
@@ -24,6 +25,7 @@ export function ImageViewerScreen({ route }: RootScreenProps<'ImageViewer'>): Re
 function ImageContent({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const actor = useActor(block.classId);
   const { content } = block;
   const [fileId] = getFileIds(content);
@@ -36,7 +38,7 @@ function ImageContent({ block }: { block: Block }): ReactElement {
   const writeOverButton = writeOverParams && (
     <Button
       label={t('viewer.writeOver')}
-      icon="brush"
+      icon={isLargeText ? undefined : 'brush'}
       isCompact
       // Replacing the viewer returns the student to the class, where the new drawing appears.
       onPress={() => navigation.dispatch(StackActions.replace('DrawingEditor', writeOverParams))}
