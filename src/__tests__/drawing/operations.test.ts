@@ -14,8 +14,15 @@ import {
   getCurrentDrawing,
   reduceEditorState,
 } from '../../utils/drawing/editorState';
+import { rectContains } from '../../utils/drawing/geometry';
 import { applyOperation, createDrawing } from '../../utils/drawing/operations';
-import { eraseStrokes, getChangedStrokes, getStrokeSvgPath } from '../../utils/drawing/strokes';
+import {
+  eraseStrokes,
+  getChangedStrokes,
+  getStrokeBounds,
+  getStrokeCurves,
+  getStrokeSvgPath,
+} from '../../utils/drawing/strokes';
 
 function createStroke(...points: StrokePoint[]): Stroke {
   return { tool: 'pen', color: 'black', size: 10, points };
@@ -116,7 +123,18 @@ describe('eraser', () => {
 describe('strokes', () => {
   it('gives every stroke a closed outline of finite numbers', () => {
     const property = fc.property(strokeArbitrary, (stroke) => {
-      expect(getStrokeSvgPath(stroke)).toMatch(/^M[-\d. Qa]+Z$/);
+      expect(getStrokeSvgPath(stroke)).toMatch(/^M[-\d. Q]+Z$/);
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('keeps every outline inside the bounds that a repaint clears', () => {
+    const property = fc.property(strokeArbitrary, (stroke) => {
+      const bounds = getStrokeBounds(stroke);
+
+      expect(getStrokeCurves(stroke).filter(([x, y]) => !rectContains(bounds, { x, y }))).toEqual(
+        [],
+      );
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });

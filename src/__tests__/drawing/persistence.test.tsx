@@ -226,11 +226,12 @@ describe('a drawing that cannot be loaded', () => {
   });
 
   it('offers to download a restored photo before writing over it', async () => {
-    const { context, seeded: photo } = await renderSection(createBoardPhotoBlock);
-    const [fileId] = getFileIds(photo.content);
-    await context.database.write((session) =>
-      updateMediaFile(session, fileId!, { state: 'remote' }),
-    );
+    await renderSection(async (context, target) => {
+      const [fileId] = getFileIds((await createBoardPhotoBlock(context, target)).content);
+      await context.database.write((session) =>
+        updateMediaFile(session, fileId!, { state: 'remote' }),
+      );
+    });
 
     await pressTestId('class-block-menu');
     await pressTestId('block-menu-write-over');

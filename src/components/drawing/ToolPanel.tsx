@@ -99,6 +99,6 @@ export function ToolPanel({ editor, onOpenPaper }: ToolPanelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wideButton: { flex: 1 },
+  wideButton: { flex: 1, paddingVertical: 0 },
   listButton: { marginLeft: spacing.sm },
 });

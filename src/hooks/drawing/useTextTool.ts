@@ -19,6 +19,8 @@ import type { PageViewport } from './usePageViewport';
 
 /** The size on screen, in dp, of a drawing's first text. Later texts match the last one. */
 const INITIAL_FONT_SIZE = 14;
+/** In page units. A larger text would cover the question above a worksheet's answer line. */
+const MAX_INITIAL_FONT_SIZE = 60;
 
 type TextToolOptions = {
   drawing: Drawing;
@@ -85,8 +87,8 @@ export function useTextTool({
   }
 
   function addBox(requestedPosition?: Position): void {
-    const fontSize =
-      textBoxes.at(-1)?.fontSize ?? (INITIAL_FONT_SIZE * fontScale) / viewport.transform.scale;
+    const readableSize = (INITIAL_FONT_SIZE * fontScale) / viewport.transform.scale;
+    const fontSize = textBoxes.at(-1)?.fontSize ?? Math.min(readableSize, MAX_INITIAL_FONT_SIZE);
     const takenRects = requestedPosition ? [] : measureBoxes().map(({ rect }) => rect);
     const position =
       requestedPosition ?? findFreePosition(viewport.visibleRect, takenRects, fontSize);

@@ -1,8 +1,8 @@
-import { Skia, type SkCanvas, type SkPath } from '@shopify/react-native-skia';
+import { PathVerb, Skia, type SkCanvas, type SkPath } from '@shopify/react-native-skia';
 
 import { HIGHLIGHTER_OPACITY, INK_COLOR_VALUES } from '../../config/drawing';
 import type { Stroke } from '../../types/drawing';
-import { getStrokeSvgPath } from '../../utils/drawing/strokes';
+import { getStrokeCurves } from '../../utils/drawing/strokes';
 
 const pathsByStroke = new WeakMap<Stroke, SkPath>();
 
@@ -18,10 +18,20 @@ export function paintStrokes(canvas: SkCanvas, strokes: readonly Stroke[]): void
 }
 
 function getPath(stroke: Stroke): SkPath {
-  const path = pathsByStroke.get(stroke) ?? Skia.Path.MakeFromSVGString(getStrokeSvgPath(stroke));
+  const path = pathsByStroke.get(stroke) ?? createPath(stroke);
   if (!path) {
     throw new Error(`Skia rejected the outline of a stroke with ${stroke.points.length} points`);
   }
   pathsByStroke.set(stroke, path);
   return path;
+}
+
+function createPath(stroke: Stroke): SkPath | null {
+  const curves = getStrokeCurves(stroke);
+  const [, , startX = 0, startY = 0] = curves.at(-1) ?? [];
+  return Skia.Path.MakeFromCmds([
+    [PathVerb.Move, startX, startY],
+    ...curves.map((curve) => [PathVerb.Quad, ...curve]),
+    [PathVerb.Close],
+  ]);
 }

@@ -53,6 +53,20 @@ export function scaleToLongSide({ width, height }: Size, longSide: number): Size
   };
 }
 
+/** A cheap test that rules out most segments: both ends lie past the same edge of the rectangle. */
+export function isSegmentBeyondEdge(
+  a: Position,
+  b: Position,
+  { x, y, width, height }: Rect,
+): boolean {
+  return (
+    (a.x < x && b.x < x) ||
+    (a.y < y && b.y < y) ||
+    (a.x > x + width && b.x > x + width) ||
+    (a.y > y + height && b.y > y + height)
+  );
+}
+
 /** Returns the shortest distance between the segments `ab` and `cd`. */
 export function getSegmentDistance(a: Position, b: Position, c: Position, d: Position): number {
   const isCrossing =

@@ -2,7 +2,15 @@ import { getStroke } from 'perfect-freehand';
 
 import type { Position, Rect, Stroke, StrokePoint } from '../../types/drawing';
 import { clamp } from '../zoom';
-import { getBoundingRect, getSegmentDistance, inflateRect, rectsIntersect } from './geometry';
+import {
+  getBoundingRect,
+  getDistance,
+  getMidpoint,
+  getSegmentDistance,
+  inflateRect,
+  isSegmentBeyondEdge,
+  rectsIntersect,
+} from './geometry';
 
 /** The pressure of a finger, and of a stylus that reports none. */
 export const DEFAULT_PRESSURE = 0.5;
@@ -10,6 +18,15 @@ export const DEFAULT_PRESSURE = 0.5;
 export const EMPTY_SVG_PATH = 'M0 0';
 
 const PEN_THINNING = 0.6;
+const CIRCLE_VERTEX_COUNT = 16;
+
+// As multiples of a stroke's size.
+const DOT_RADIUS_RATIO = 0.6;
+const MAX_RADIUS_RATIO = 0.5 + PEN_THINNING / 2;
+const MIN_VERTEX_SPACING_RATIO = 0.25;
+
+/** A quadratic Bézier curve from the end of the previous one. */
+export type Curve = [controlX: number, controlY: number, endX: number, endY: number];
 
 // Strokes are immutable, so their bounds are computed once.
 const boundsByStroke = new WeakMap<Stroke, Rect>();
@@ -27,7 +44,10 @@ export function countPoints(strokes: readonly Stroke[]): number {
 export function getStrokeBounds(stroke: Stroke): Rect {
   let bounds = boundsByStroke.get(stroke);
   if (!bounds) {
-    bounds = inflateRect(getBoundingRect(stroke.points.map(toPosition)), stroke.size + 2);
+    bounds = inflateRect(
+      getBoundingRect(stroke.points.map(toPosition)),
+      stroke.size * MAX_RADIUS_RATIO + 1,
+    );
     boundsByStroke.set(stroke, bounds);
   }
   return bounds;
@@ -39,13 +59,22 @@ export function eraseStrokes(
   { from, to, radius }: { from: Position; to: Position; radius: number },
 ): readonly Stroke[] {
   const sweptRect = inflateRect(getBoundingRect([from, to]), radius);
-  const isTouched = (stroke: Stroke): boolean =>
-    rectsIntersect(getStrokeBounds(stroke), sweptRect) &&
-    stroke.points.some((point, index) => {
-      const nextPoint = stroke.points[index + 1] ?? point;
-      const distance = getSegmentDistance(toPosition(point), toPosition(nextPoint), from, to);
-      return distance <= radius + stroke.size / 2;
+
+  function isTouched(stroke: Stroke): boolean {
+    if (!rectsIntersect(getStrokeBounds(stroke), sweptRect)) {
+      return false;
+    }
+    const positions = stroke.points.map(toPosition);
+    const reachableRect = inflateRect(sweptRect, stroke.size / 2);
+    return positions.some((start, index) => {
+      const end = positions[index + 1] ?? start;
+      return (
+        !isSegmentBeyondEdge(start, end, reachableRect) &&
+        getSegmentDistance(start, end, from, to) <= radius + stroke.size / 2
+      );
     });
+  }
+
   return strokes.filter((stroke) => !isTouched(stroke));
 }
 
@@ -71,11 +100,23 @@ export function getChangedStrokes(before: readonly Stroke[], after: readonly Str
   return [...removed, ...added];
 }
 
-/** Returns the stroke's smoothed outline as an SVG path to fill. */
-export function getStrokeSvgPath({ tool, size, points }: Stroke): string {
+/** Returns the closed, smoothed outline of a stroke. It starts where its last curve ends. */
+export function getStrokeCurves(stroke: Stroke): Curve[] {
+  return getPolygonCurves(getOutlineVertices(stroke));
+}
+
+export function getStrokeSvgPath(stroke: Stroke): string {
+  return toSvgPath(getStrokeCurves(stroke));
+}
+
+export function getCircleSvgPath(center: Position, radius: number): string {
+  return toSvgPath(getPolygonCurves(getCircleVertices(center, radius)));
+}
+
+function getOutlineVertices({ tool, size, points }: Stroke): Position[] {
   const [firstPoint] = points;
   if (firstPoint && points.length === 1) {
-    return getCircleSvgPath(toPosition(firstPoint), size * 0.6);
+    return getCircleVertices(toPosition(firstPoint), size * DOT_RADIUS_RATIO);
   }
   const outline = getStroke(points, {
     size,
@@ -85,21 +126,36 @@ export function getStrokeSvgPath({ tool, size, points }: Stroke): string {
     simulatePressure: false,
     last: true,
   });
-  // Each vertex is the control point of a curve between the midpoints of its two edges.
-  const curves = outline.map(([x, y], index) => {
-    const [nextX, nextY] = outline[(index + 1) % outline.length] ?? [x, y];
-    const midpoint = `${roundToTenth((x + nextX) / 2)} ${roundToTenth((y + nextY) / 2)}`;
-    return { command: `Q${roundToTenth(x)} ${roundToTenth(y)} ${midpoint}`, midpoint };
-  });
-  const lastCurve = curves.at(-1);
-  return lastCurve
-    ? `M${lastCurve.midpoint}${curves.map(({ command }) => command).join('')}Z`
-    : EMPTY_SVG_PATH;
+  // perfect-freehand gives the two caps 42 vertices at any size, half of a short stroke's cost.
+  const vertices: Position[] = [];
+  for (const [x, y] of outline) {
+    const previous = vertices.at(-1);
+    if (!previous || getDistance(previous, { x, y }) >= size * MIN_VERTEX_SPACING_RATIO) {
+      vertices.push({ x, y });
+    }
+  }
+  return vertices;
 }
 
-export function getCircleSvgPath({ x, y }: Position, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${roundToTenth(x - radius)} ${roundToTenth(y)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+function getCircleVertices({ x, y }: Position, radius: number): Position[] {
+  return Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
+    return { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
+  });
+}
+
+/** Each vertex is the control point of a curve between the midpoints of its two edges. */
+function getPolygonCurves(vertices: readonly Position[]): Curve[] {
+  return vertices.map((vertex, index) => {
+    const end = getMidpoint(vertex, vertices[(index + 1) % vertices.length] ?? vertex);
+    return [vertex.x, vertex.y, end.x, end.y];
+  });
+}
+
+function toSvgPath(curves: readonly Curve[]): string {
+  const [, , startX = 0, startY = 0] = curves.at(-1) ?? [];
+  const commands = curves.map((curve) => `Q${curve.map(roundToTenth).join(' ')}`);
+  return `M${roundToTenth(startX)} ${roundToTenth(startY)}${commands.join('')}Z`;
 }
 
 function toPosition([x, y]: StrokePoint): Position {
