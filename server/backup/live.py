@@ -3,9 +3,10 @@
 import asyncio
 import logging
 import uuid
+from typing import Any
 
 from asgiref.sync import async_to_sync
-from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, Scope
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from channels.layers import channel_layers
@@ -79,7 +80,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.close(CLOSE_UNAUTHORIZED)
 
     async def __call__(
-        self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
+        self, scope: Any, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
         try:
             await super().__call__(scope, receive, send)

@@ -33,4 +33,5 @@ def get_used_bytes(notebook: Notebook) -> int:
 
 
 def get_free_bytes(notebook: Notebook) -> int:
-    return settings.MAX_ACCOUNT_BYTES - get_used_bytes(notebook)
+    limit_bytes: int = settings.MAX_ACCOUNT_BYTES
+    return limit_bytes - get_used_bytes(notebook)

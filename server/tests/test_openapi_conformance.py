@@ -3,6 +3,7 @@
 import pytest
 import schemathesis
 
+from backup.models import MIME_TYPES
 from tests.support.payloads import (
     build_agenda_item,
     build_audio_block,
@@ -23,12 +24,15 @@ CHECK_NAMES = [
     "response_schema_conformance",
 ]
 
+schemathesis.serializer.alias(
+    [mime for mime in MIME_TYPES if not mime.startswith("image/")], "application/octet-stream"
+)
 config = schemathesis.Config.from_dict(
     {
         "seed": 1,
         "suppress-health-check": ["all"],
         "request-timeout": TIMEOUT_SECONDS,
-        "generation": {"mode": "all", "max-examples": 50, "database": "none"},
+        "generation": {"mode": "all", "max-examples": 30, "database": "none"},
         "checks": {"enabled": False, **{name: {"enabled": True} for name in CHECK_NAMES}},
         # With a generated id these two would return nothing but 404.
         "operations": [

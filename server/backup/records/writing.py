@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 
 from django.conf import settings
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import F
 
 from accounts.models import DeviceSession
@@ -17,10 +17,7 @@ from backup.records.cursors import find_cursor, resolve_cursor
 from core.errors import ApiError, ConflictError, LimitExceededError
 
 MAX_ANCESTOR_COUNT = 16
-KEY_FIELDS = ["notebook", "record_id"]
-UPDATED_FIELDS = [
-    field.name for field in Record._meta.fields if field.name not in ["id", *KEY_FIELDS]
-]
+COPIED_COLUMNS = [field.attname for field in Record._meta.fields if not field.primary_key]
 
 # The revision of an accepted write, or the reason for a refusal.
 Outcome = int | ApiError
@@ -98,18 +95,27 @@ class Batch:
             self.stale_errors[record.record_id].extra_fields["current"] = serialize_record(record)
 
     def save(self) -> None:
-        Record.objects.bulk_create(
-            self.accepted_records,
-            update_conflicts=True,
-            unique_fields=KEY_FIELDS,
-            update_fields=UPDATED_FIELDS,
-        )
+        accepted_ids = [record.record_id for record in self.accepted_records]
+        self.notebook.record_set.filter(record_id__in=accepted_ids).delete()
+        insert_records(self.accepted_records)
         self.notebook.commit_set.create(last_revision=self.notebook.last_revision)
         MediaFile.objects.filter(
             notebook=self.notebook,
             file_id__in=collect_file_ids(self.accepted_records),
         ).update(unused_since=None)
         self.notebook.save()
+
+
+def insert_records(records: list[Record]) -> None:
+    """Insert with COPY, since building and quoting bulk_create's SQL took half of a push."""
+    statement = f"COPY {Record._meta.db_table} ({', '.join(COPIED_COLUMNS)}) FROM STDIN"
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(statement) as copy,
+    ):
+        for record in records:
+            copy.write_row([getattr(record, column) for column in COPIED_COLUMNS])
 
 
 def collect_file_ids(records: list[Record]) -> set[uuid.UUID]:
