@@ -20,7 +20,7 @@ type SearchResultsProps = { query: string; filter: FolderFilter };
 export function SearchResults({ query, filter }: SearchResultsProps): ReactElement {
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<SearchResult>>(null);
-  const folderId = filter.selectedFolder?.id ?? null;
+  const folderId = filter.selectedFolder?.value ?? null;
   // `data` keeps the previous query's results on screen until the next ones arrive.
   const { data, error, refetch, hasNextPage, fetchNextPage } = useSearchInfiniteQuery({
     query,
@@ -72,7 +72,7 @@ function NoResultsView({ filter }: { filter: FolderFilter }): ReactElement {
       title={t('search.noResultsTitle')}
       message={
         selectedFolder
-          ? t('search.noResultsInFolder', { name: selectedFolder.name })
+          ? t('search.noResultsInFolder', { name: selectedFolder.label })
           : t('search.noResultsMessage')
       }
       testID="search-no-results"

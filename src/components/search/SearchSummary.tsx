@@ -5,14 +5,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Option } from '../../types/option';
-import type { Folder } from '../../types/records';
 import { Chip } from '../Chip';
 import { OptionSheet } from '../OptionSheet';
 import { Text } from '../Text';
 
 export type FolderFilter = {
-  folders: Folder[];
-  selectedFolder: Folder | undefined;
+  folderOptions: Option<string>[];
+  selectedFolder: Option<string> | undefined;
   onSelect: (folderId: string | null) => void;
 };
 
@@ -21,16 +20,14 @@ type SearchSummaryProps = { resultCount: number; filter: FolderFilter };
 export function SearchSummary({ resultCount, filter }: SearchSummaryProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { folders, selectedFolder, onSelect } = filter;
+  const { folderOptions, selectedFolder, onSelect } = filter;
   const summary = t('search.resultCount', { count: resultCount });
   useAnnouncement(summary);
 
-  const filterLabel = selectedFolder?.name ?? t('search.allFolders');
+  const filterLabel = selectedFolder?.label ?? t('search.allFolders');
   const options: Option<string | null>[] = [
     { value: null, label: t('search.allFolders'), icon: 'albums' },
-    ...folders.map(
-      ({ id, name, color }) => ({ value: id, label: name, icon: 'folder', color }) as const,
-    ),
+    ...folderOptions,
   ];
 
   return (
@@ -53,7 +50,7 @@ export function SearchSummary({ resultCount, filter }: SearchSummaryProps): Reac
         <OptionSheet
           title={t('search.filter')}
           options={options}
-          value={selectedFolder?.id ?? null}
+          value={selectedFolder?.value ?? null}
           onChange={onSelect}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -27,7 +27,7 @@ export function TrashEntryPreview({ entry }: { entry: TrashEntry }): ReactElemen
     return (
       <Image
         source={{ uri }}
-        alt=""
+        accessibilityLabel=""
         cachePolicy="memory"
         recyclingKey={uri}
         style={styles.image}

@@ -7,7 +7,12 @@ CREATE TABLE search_documents (
   parent_id text NOT NULL
 );
 --> statement-breakpoint
-CREATE VIRTUAL TABLE search_index USING fts5(text, tokenize = 'unicode61 remove_diacritics 2');
+-- Without the prefix indexes, the first two letters typed would each merge thousands of words.
+CREATE VIRTUAL TABLE search_index USING fts5(
+  text,
+  tokenize = 'unicode61 remove_diacritics 2',
+  prefix = '1 2'
+);
 --> statement-breakpoint
 -- FTS5 keeps the words of a deleted row until its segments are merged, so this requests a merge.
 CREATE TRIGGER search_documents_delete AFTER DELETE ON search_documents BEGIN

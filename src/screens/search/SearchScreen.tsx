@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/search/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { StatusView } from '../../components/StatusView';
-import { useListFoldersQuery } from '../../store/endpoints/folders';
+import { useFolderOptions } from '../../hooks/useFolderOptions';
 
 const TYPING_DEBOUNCE_MS = 150;
 
@@ -17,9 +17,9 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), TYPING_DEBOUNCE_MS);
   const [folderId, setFolderId] = useState<string | null>(null);
-  const { data: folders = [] } = useListFoldersQuery();
+  const folderOptions = useFolderOptions();
   // Deleting the selected folder clears the filter.
-  const selectedFolder = folders.find(({ id }) => id === folderId);
+  const selectedFolder = folderOptions.find(({ value }) => value === folderId);
 
   return (
     <Screen header={<SearchField value={text} onChangeText={setText} />} testID="search-screen">
@@ -33,7 +33,7 @@ export function SearchScreen(): ReactElement {
         ) : (
           <SearchResults
             query={query}
-            filter={{ folders, selectedFolder, onSelect: setFolderId }}
+            filter={{ folderOptions, selectedFolder, onSelect: setFolderId }}
           />
         )}
       </KeyboardAvoidingView>
