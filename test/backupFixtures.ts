@@ -1,6 +1,3 @@
-import { createRecord } from '../src/db/repositories/records';
-import type { ServiceContext } from '../src/services/ServiceContext';
-import type { AgendaItem } from '../src/types/records';
 import { createDevice, createNote, syncInOrder } from './backupDevices';
 import { InMemoryBackupServer, type Fault } from './backupServer/InMemoryBackupServer';
 import { createTestClass } from './factories';
@@ -15,23 +12,6 @@ export async function createSyncedDevices() {
   const note = await createNote(phone, target, 'original');
   await syncInOrder(phone, tablet);
   return { server, phone, tablet, classEntry, target, note };
-}
-
-export function createAgendaRecord(
-  { database }: ServiceContext,
-  fields: Pick<AgendaItem, 'folderId'> & Partial<AgendaItem>,
-) {
-  return database.write((session) =>
-    createRecord(session, 'agendaItem', {
-      classId: null,
-      title: 'Exercises',
-      dueAt: Date.now() + 86_400_000,
-      reminderOffsetMin: null,
-      status: 'pending',
-      completedAt: null,
-      ...fields,
-    }),
-  );
 }
 
 /** Returns a fault that holds the matching requests, and the function that lets them through. */

@@ -8,6 +8,7 @@ import { STUDENT_ACTOR, type Block, type RecordReference } from '../src/types/re
 import { hasErrorCode } from '../src/utils/errors';
 import { createId } from '../src/utils/ids';
 import { createTextContent } from '../src/utils/richText/createTextContent';
+import { createTestItem } from './agendaFactories';
 import {
   createDevice,
   deleteOne,
@@ -18,7 +19,6 @@ import {
   syncInOrder,
   type Device,
 } from './backupDevices';
-import { createAgendaRecord } from './backupFixtures';
 import { InMemoryBackupServer } from './backupServer/InMemoryBackupServer';
 import { createTestClass, createTestFolder } from './factories';
 
@@ -139,7 +139,7 @@ export class BackupSimulation {
       case 'addItem':
         return (
           classEntry &&
-          createAgendaRecord(device, { folderId: classEntry.folderId, classId: classEntry.id })
+          createTestItem(device, { folderId: classEntry.folderId, classId: classEntry.id })
         );
       case 'addNote':
       case 'addVideo':

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { createErrorResponse } from '../../test/backupServer/http';
 import { InMemoryBackupServer, type Fault } from '../../test/backupServer/InMemoryBackupServer';
 import { getVisible, openLatestClass } from '../notebook';
-import { openBackupScreen, returnToTabs, signIn, submitEmail } from '../support/backup';
+import { openBackupScreen, openFoldersTab, signIn, submitEmail } from '../support/backup';
 import { deleteStoredFiles } from '../support/camera';
 import type { CatalogueScreen } from '../support/screenCatalogue';
 
@@ -60,8 +60,7 @@ async function openBusyQueue(page: Page, t: TFunction) {
 }
 
 async function openSampleClass(page: Page) {
-  await returnToTabs(page);
-  await page.getByTestId('tab-folders').click();
+  await openFoldersTab(page);
   await openLatestClass(page);
 }
 

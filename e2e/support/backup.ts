@@ -3,12 +3,17 @@ import { expect, type Page } from '@playwright/test';
 import { getVisible } from '../notebook';
 
 /** Goes back until the tab bar shows. */
-export async function returnToTabs(page: Page) {
+async function returnToTabs(page: Page) {
   while (!(await getVisible(page, 'tab-settings').isVisible())) {
     const backButton = await getVisible(page, 'header-back').elementHandle();
     await backButton?.click();
     await backButton?.waitForElementState('hidden');
   }
+}
+
+export async function openFoldersTab(page: Page) {
+  await returnToTabs(page);
+  await page.getByTestId('tab-folders').click();
 }
 
 export async function openBackupScreen(page: Page) {
@@ -50,18 +55,18 @@ export function expectCompleteBackup(page: Page) {
   });
 }
 
-/** Returns the SHA-256 of each file in the preview's documents directory, thumbnails aside. */
+/** Returns the sorted SHA-256 digests of the files in the preview's documents directory, thumbnails aside. */
 export function readFileChecksums(page: Page) {
   return page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     const directory = await root.getDirectoryHandle('documents');
-    const checksums: Record<string, string> = {};
+    const checksums: string[] = [];
     for await (const name of directory.keys()) {
       if (name.includes('thumbnail')) continue;
       const file = await (await directory.getFileHandle(name)).getFile();
       const digest = await crypto.subtle.digest('SHA-256', await file.arrayBuffer());
-      checksums[name] = btoa(String.fromCharCode(...new Uint8Array(digest)));
+      checksums.push(btoa(String.fromCharCode(...new Uint8Array(digest))));
     }
-    return checksums;
+    return checksums.sort();
   });
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { createTestItem, HOUR_MS } from '../../../test/agendaFactories';
 import {
   createDevice,
   editNote,
@@ -125,6 +126,24 @@ describe('downloads', () => {
     });
     expect(Object.keys((await readNotebook(newPhone)).fileChecksums)).toEqual([
       contents.short.fileId,
+    ]);
+  });
+});
+
+describe('reminders', () => {
+  it('schedules each restored reminder once, at the time that its item implies', async () => {
+    const { server, phone, classEntry } = await createSyncedDevices();
+    const dueAt = Date.now() + 2 * HOUR_MS;
+    await createTestItem(phone, { folderId: classEntry.folderId, dueAt, reminderOffsetMin: 60 });
+    await syncDevice(phone);
+    const newPhone = await createDevice(server);
+    jest.useFakeTimers();
+    const app = await startStore(newPhone);
+
+    await app.dispatch(restoreBackup());
+
+    expect(await newPhone.adapters.reminders.listScheduled()).toMatchObject([
+      { at: dueAt - HOUR_MS },
     ]);
   });
 });

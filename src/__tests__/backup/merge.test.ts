@@ -1,3 +1,4 @@
+import { createTestItem } from '../../../test/agendaFactories';
 import {
   createDevice,
   createNote,
@@ -7,15 +8,17 @@ import {
   purgeOne,
   readNotebook,
   readNoteTexts,
+  storeVideo,
   syncDevice,
   syncInOrder,
 } from '../../../test/backupDevices';
-import { createAgendaRecord, createSyncedDevices } from '../../../test/backupFixtures';
-import { createTestClass } from '../../../test/factories';
+import { createSyncedDevices } from '../../../test/backupFixtures';
+import { createTestBlock, createTestClass } from '../../../test/factories';
 import { moveBlock } from '../../services/blockOrder';
 import { saveBlock } from '../../services/blocks';
 import { editClass } from '../../services/classEntries';
 import { editFolder } from '../../services/folders';
+import { restoreRecord } from '../../services/restoration';
 import { STUDENT_ACTOR } from '../../types/records';
 import { createTextContent } from '../../utils/richText/createTextContent';
 
@@ -200,10 +203,36 @@ describe('a purge', () => {
     expect((await readNoteTexts(phone)).live).toEqual(['edited']);
   });
 
+  it.each(['purge', 'restore'])(
+    'of a folder that another device restored loses with its content when the %s syncs first',
+    async (first) => {
+      const { phone, tablet, classEntry, target } = await createSyncedDevices();
+      await createTestBlock(phone, target, await storeVideo(phone, Buffer.from('video')));
+      await deleteOne(phone, 'folder', classEntry.folderId);
+      await syncInOrder(phone, tablet);
+      await restoreRecord(tablet, {
+        type: 'folder',
+        id: classEntry.folderId,
+        actor: STUDENT_ACTOR,
+      });
+      const { fileChecksums } = await readNotebook(tablet);
+      await purgeOne(phone, 'folder', classEntry.folderId);
+
+      await syncInOrder(...(first === 'purge' ? [phone, tablet, phone] : [tablet, phone, tablet]));
+
+      expect(await readNotebook(phone)).toMatchObject({
+        folders: [{ name: 'Maths', deletedAt: null }],
+        blocks: [{ content: { plain: 'original' } }, { content: { kind: 'video' } }],
+        fileChecksums,
+      });
+      expect(await readNotebook(tablet)).toEqual(await readNotebook(phone));
+    },
+  );
+
   it('moves the children that it did not see to the Recovered folder', async () => {
     const { phone, tablet, classEntry, target } = await createSyncedDevices();
     await createNote(tablet, target, 'unseen');
-    await createAgendaRecord(tablet, { folderId: classEntry.folderId, classId: classEntry.id });
+    await createTestItem(tablet, { folderId: classEntry.folderId, classId: classEntry.id });
     await purgeOne(phone, 'folder', classEntry.folderId);
 
     await syncInOrder(phone, tablet, phone);

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { createTestItem } from '../../../test/agendaFactories';
 import {
   createDevice,
   createNote,
@@ -13,10 +14,11 @@ import {
   syncDevice,
   syncInOrder,
 } from '../../../test/backupDevices';
-import { createAgendaRecord, createSyncedDevices } from '../../../test/backupFixtures';
+import { createSyncedDevices } from '../../../test/backupFixtures';
 import { createErrorResponse } from '../../../test/backupServer/http';
 import type { InMemoryBackupServer } from '../../../test/backupServer/InMemoryBackupServer';
 import { createTestBlock, createTestClass } from '../../../test/factories';
+import { searchNotebook } from '../../db/repositories/search';
 import { loadBackupSummary } from '../../services/backup/summary';
 import { editFolder } from '../../services/folders';
 import type { ServiceContext } from '../../services/ServiceContext';
@@ -48,13 +50,26 @@ describe('restore', () => {
     const { server, phone, classEntry, target } = await createSyncedDevices();
     await createTestBlock(phone, target, await storeVideo(phone, randomBytes(5000)));
     await createNote(phone, target, '3 &lt; 5 "quoted" \\ 😀 fracción');
-    await createAgendaRecord(phone, { folderId: classEntry.folderId, classId: classEntry.id });
+    await createTestItem(phone, { folderId: classEntry.folderId, classId: classEntry.id });
     await syncDevice(phone);
 
     const newPhone = await restoreOnNewPhone(server);
 
     expect(await readNotebook(newPhone)).toEqual(await readNotebook(phone));
     expect(await readSummary(newPhone)).toMatchObject({ pendingCount: 0, remoteFileCount: 0 });
+  });
+
+  it('makes restored notes searchable, and forgets the text that an edit replaced', async () => {
+    const { phone, tablet, note } = await createSyncedDevices();
+    const countMatches = async (query: string) =>
+      (await tablet.database.read((session) => searchNotebook(session, { query, folderId: null })))
+        .totalCount;
+    expect(await countMatches('original')).toBe(1);
+
+    await editNote(phone, note.id, 'fracción');
+    await syncInOrder(phone, tablet);
+
+    expect([await countMatches('original'), await countMatches('fraccion')]).toEqual([0, 1]);
   });
 
   it('keeps and uploads again every record and file when the server was reset', async () => {
@@ -87,7 +102,7 @@ describe('restore', () => {
     const { phone, classEntry, note } = await createSyncedDevices();
     const { folderId } = classEntry;
     const otherClass = await createTestClass(phone, { folderId, number: 2 });
-    const item = await createAgendaRecord(phone, { folderId });
+    const item = await createTestItem(phone, { folderId });
     await syncDevice(phone);
     await deleteOne(phone, 'classEntry', otherClass.id);
     await deleteOne(phone, 'block', note.id);

@@ -39,11 +39,11 @@ describe('the Backup screen', () => {
     await openBackupScreen();
     await expectBackupStatus("1 item isn't backed up");
     expect(screen.getByTestId('backup-queue')).toHaveTextContent(
-      /Maths · Class 1Not uploaded. Safe on this phone. Your backup space is full./,
+      /Maths · Class 1 · VideoNot uploaded. Safe on this phone. Your backup space is full./,
     );
 
     server.limits.maxAccountBytes = 20e9;
-    fireEvent.press(screen.getByRole('button', { name: 'Retry: Maths · Class 1' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Retry: Maths · Class 1 · Video' }));
 
     await expectBackupStatus('Everything is backed up');
     expect(await screen.findByText('3 kB of 20 GB')).toBeOnTheScreen();

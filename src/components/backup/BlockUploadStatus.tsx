@@ -8,6 +8,7 @@ import { useBackupActions } from '../../hooks/useBackupActions';
 import { useUploadStatus } from '../../hooks/useUploadStatus';
 import { selectIsBackupOn } from '../../store/backup/selectors';
 import { useGetPendingRecordQuery } from '../../store/endpoints/backup';
+import { useGetMediaFileQuery } from '../../store/endpoints/mediaFiles';
 import { useAppSelector } from '../../store/hooks';
 import type { Block } from '../../types/records';
 import { getFileIds } from '../../utils/blockContent';
@@ -25,15 +26,16 @@ const STATE_STYLES = {
 /** The last line of a media block's card while backup is on. */
 export function BlockUploadStatus({ block }: { block: Block }): ReactElement | null {
   const isBackupOn = useAppSelector(selectIsBackupOn);
-  const hasFiles = getFileIds(block.content).length > 0;
-  return isBackupOn && hasFiles ? <StatusLine blockId={block.id} /> : null;
+  const [fileId] = getFileIds(block.content);
+  return isBackupOn && fileId ? <StatusLine blockId={block.id} fileId={fileId} /> : null;
 }
 
-function StatusLine({ blockId }: { blockId: string }): ReactElement {
+function StatusLine({ blockId, fileId }: { blockId: string; fileId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const { startBackup } = useBackupActions();
   const { currentData: pendingRecord } = useGetPendingRecordQuery(blockId);
+  const isRemote = useGetMediaFileQuery(fileId).currentData?.file.state === 'remote';
   const pendingStatus = useUploadStatus(blockId, pendingRecord?.refusalReason ?? null);
   const { state, text } =
     pendingRecord === null
@@ -41,6 +43,10 @@ function StatusLine({ blockId }: { blockId: string }): ReactElement {
       : pendingStatus;
   const { icon, color } = STATE_STYLES[state];
 
+  // The block's body already shows the state of its download.
+  if (isRemote && !pendingRecord) {
+    return null;
+  }
   // The line keeps its height while the state loads, so the list does not jump.
   return (
     <View style={styles.line} testID="block-upload-status">

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RESEND_CODE_DELAY_MS, SIGN_IN_CODE_LENGTH } from '../../config/backup';
+import { CONTROL_HEIGHT } from '../../config/tokens';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { SentCode, SignInFlow } from '../../hooks/useSignIn';
 import { formatDuration } from '../../utils/formatting';
 import { Button } from '../Button';
+import { Text } from '../Text';
 import { CodeInput } from './CodeInput';
 import { SignInStep } from './SignInStep';
 
@@ -49,18 +52,26 @@ export function CodeStep({ flow, sentCode: { email, sentAt } }: CodeStepProps): 
         onPress={() => void flow.submitCode(email, code)}
         testID="sign-in-submit"
       />
-      <Button
-        label={
-          resendDelaySec > 0
-            ? t('backup.signIn.resendIn', { time: formatDuration(resendDelaySec) })
-            : t('backup.signIn.resend')
-        }
-        variant="text"
-        disabled={resendDelaySec > 0 || flow.isBusy}
-        onPress={() => void flow.sendCode(email)}
-        testID="sign-in-resend"
-      />
+      {resendDelaySec > 0 ? (
+        <View style={styles.countdown}>
+          <Text color="textSecondary" align="center">
+            {t('backup.signIn.resendIn', { time: formatDuration(resendDelaySec) })}
+          </Text>
+        </View>
+      ) : (
+        <Button
+          label={t('backup.signIn.resend')}
+          variant="text"
+          disabled={flow.isBusy}
+          onPress={() => void flow.sendCode(email)}
+          testID="sign-in-resend"
+        />
+      )}
       <Button label={t('backup.signIn.changeEmail')} variant="text" onPress={flow.returnToEmail} />
     </SignInStep>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
+});

@@ -57,8 +57,9 @@ function WaitingRecordRow({ record }: { record: WaitingRecord }): ReactElement {
   const { startBackup } = useBackupActions();
   const { state, text } = useUploadStatus(id, refusalReason);
   const className = classNumber === null ? null : t('common.className', { number: classNumber });
+  const detail = blockKind ? t(`common.blockKinds.${blockKind}`) : title;
   const name =
-    [folderName, className, title].filter(Boolean).join(' · ') || t('backup.item.deleted');
+    [folderName, className, detail].filter(Boolean).join(' · ') || t('backup.item.deleted');
   const hasFailed = state === 'failed';
 
   return (

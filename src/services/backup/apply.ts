@@ -31,9 +31,20 @@ import {
 import { keepConflictCopy } from '../blocks';
 import { applyTombstone } from './applyTombstone';
 import { createParentResolver, type ParentResolver } from './parentResolver';
+import {
+  loadPurgeSurvivors,
+  storePurgeSurvivors,
+  trackPurgeSurvivor,
+  type PurgeSurvivors,
+} from './purgeSurvivors';
 import { storeChanges } from './storeChanges';
 
-export type ApplyResult = { changedCount: number; hasTeacherBlocks: boolean };
+export type ApplyResult = {
+  changedCount: number;
+  hasTeacherBlocks: boolean;
+  /** Nothing may be pushed before another pull. */
+  needsFullPull: boolean;
+};
 
 /** The merged state of one record, ready to be stored. */
 type Resolution = {
@@ -53,6 +64,7 @@ export async function applyStagedRecords(
   recoversOrphans: boolean,
 ): Promise<ApplyResult> {
   const resolveParents = createParentResolver(session, recoversOrphans);
+  const survivors = await loadPurgeSurvivors(session);
   const result = { changedCount: 0, hasTeacherBlocks: false };
   const tombstones: Tombstone[] = [];
 
@@ -62,7 +74,7 @@ export async function applyStagedRecords(
     const batches = type === 'classEntry' && rows.length > 0 ? [rows] : splitIntoBatches(rows);
     for (const batch of batches) {
       const ids = batch.map(({ id }) => id);
-      const resolutions = await resolveBatch(session, type, ids, resolveParents);
+      const resolutions = await resolveBatch(session, type, ids, resolveParents, survivors);
       const versions = await storeResolutions(session, type, resolutions);
       tombstones.push(...versions.filter(isTombstone));
       result.changedCount += versions.length;
@@ -75,7 +87,8 @@ export async function applyStagedRecords(
   for (const tombstone of tombstones.reverse()) {
     await applyTombstone(session, tombstone);
   }
-  return result;
+  await storePurgeSurvivors(session, survivors);
+  return { ...result, needsFullPull: survivors.needsFullPull };
 }
 
 async function resolveBatch(
@@ -83,6 +96,7 @@ async function resolveBatch(
   type: RecordType,
   ids: string[],
   resolveParents: ParentResolver,
+  survivors: PurgeSurvivors,
 ): Promise<Resolution[]> {
   const getLocalRecord = await loadLocalRecords(session, type, ids);
   const resolutions: Resolution[] = [];
@@ -93,11 +107,18 @@ async function resolveBatch(
     }
     const { id } = remote.version;
     const local = getLocalRecord(id);
-    const { version: mergedVersion, source, replacedBlock } = mergeRecord(local, remote);
+    const {
+      version: mergedVersion,
+      source,
+      replacedBlock,
+    } = mergeRecord(local, remote, survivors.ids);
     const version = isTombstone(mergedVersion)
       ? mergedVersion
       : await resolveParents(mergedVersion);
     if (version) {
+      if (type === 'folder' || type === 'classEntry') {
+        trackPurgeSurvivor(survivors, local, remote, version);
+      }
       const isNewWrite = source === 'combined' || version !== mergedVersion;
       resolutions.push({
         id,

@@ -51,6 +51,9 @@ async function runRound(
     applyStagedRecords(session, recoversOrphans),
   );
   await onApplied?.(result);
+  if (result.needsFullPull) {
+    return true;
+  }
   return pushRecords(context, connection, (doneCount, totalCount) =>
     onProgress?.({ phase: 'pushing', doneCount, totalCount }),
   );

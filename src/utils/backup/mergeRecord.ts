@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import type { LocalRecord, RecordVersion, RemoteRecord, SyncState } from '../../types/backup';
 import type { Block, RecordMetadata } from '../../types/records';
-import { isBlock, isTombstone } from './versions';
+import { hasParentIn, isBlock, isTombstone } from './versions';
 
 export type MergeResult = {
   version: RecordVersion;
@@ -12,13 +12,24 @@ export type MergeResult = {
   replacedBlock?: Block;
 };
 
-/** Decides which version of one record this phone keeps. */
+/**
+ * Decides which version of one record this phone keeps. `survivorIds` are the folders and classes
+ * whose purge has lost to an edit: the purge of their children loses with it.
+ */
 export function mergeRecord(
   { version: localVersion, isPending, syncState }: LocalRecord,
   remote: RemoteRecord,
+  survivorIds: ReadonlySet<string>,
 ): MergeResult {
   const remoteResult = { version: remote.version, source: 'remote' } as const;
-  if (localVersion === null || includesWrite(remote, localVersion.writeId)) {
+  if (localVersion === null) {
+    return remoteResult;
+  }
+  const unpurgedVersion = findUnpurgedVersion(localVersion, remote.version);
+  if (unpurgedVersion && hasParentIn(unpurgedVersion, survivorIds)) {
+    return rejectPurge(localVersion, remote.version);
+  }
+  if (includesWrite(remote, localVersion.writeId)) {
     return remoteResult;
   }
 
@@ -32,12 +43,8 @@ export function mergeRecord(
   }
 
   // From here on, neither write saw the other. A purge loses to an edit that it did not see.
-  if (isTombstone(localVersion)) {
-    return remoteResult;
-  }
-  if (isTombstone(remote.version)) {
-    const updatedAt = Math.max(localVersion.updatedAt, remote.version.updatedAt);
-    return { version: { ...localVersion, updatedAt }, source: 'combined' };
+  if (isTombstone(localVersion) || isTombstone(remote.version)) {
+    return rejectPurge(localVersion, remote.version);
   }
 
   const isLocalNewer = isNewer(localVersion, remote.version);
@@ -57,6 +64,22 @@ export function mergeRecord(
   return isLocalNewer
     ? preserveContent(newerResult, localSide, remoteSide)
     : preserveContent(newerResult, remoteSide, localSide);
+}
+
+function rejectPurge(localVersion: RecordVersion, remoteVersion: RecordVersion): MergeResult {
+  if (isTombstone(localVersion)) {
+    return { version: remoteVersion, source: 'remote' };
+  }
+  const updatedAt = Math.max(localVersion.updatedAt, remoteVersion.updatedAt);
+  return { version: { ...localVersion, updatedAt }, source: 'combined' };
+}
+
+/** Returns the other version when exactly one of the two is a tombstone. */
+function findUnpurgedVersion(a: RecordVersion, b: RecordVersion): RecordVersion | null {
+  if (isTombstone(a) === isTombstone(b)) {
+    return null;
+  }
+  return isTombstone(a) ? b : a;
 }
 
 type BlockSide = { block: Block; hasUnseenContent: boolean };

@@ -12,6 +12,12 @@ export function isBlock(version: RecordVersion): version is Block {
   return 'content' in version;
 }
 
+export function hasParentIn(version: RecordVersion, parentIds: ReadonlySet<string>): boolean {
+  return isBlock(version)
+    ? parentIds.has(version.classId)
+    : 'folderId' in version && parentIds.has(version.folderId);
+}
+
 /** Returns a write that the app makes by itself. At 1 ms later, it loses to any real edit. */
 export function createFollowUpWrite<Version extends RecordMetadata>(version: Version): Version {
   return { ...version, updatedAt: version.updatedAt + 1, writeId: createId() };
