@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, radius, spacing } from '../config/tokens';
+import { useTheme } from '../context/AppThemeContext';
 import type { DialogOptions } from '../context/OverlayContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
@@ -18,6 +19,7 @@ type DialogProps = DialogOptions & { onClose: (actionId: string | null) => void 
 export function Dialog({ title, message, actions, cancelLabel, onClose }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useScreenReaderFocus();
   const cancelDialog = (): void => onClose(null);
@@ -44,7 +46,11 @@ export function Dialog({ title, message, actions, cancelLabel, onClose }: Dialog
                 {title}
               </Text>
               {message ? (
-                <Text color="textSecondary" align="center">
+                <Text
+                  variant={isLargeText ? 'caption' : 'body'}
+                  color="textSecondary"
+                  align="center"
+                >
                   {message}
                 </Text>
               ) : null}
