@@ -3,7 +3,12 @@ import { type CSSProperties, type ReactElement, useLayoutEffect, useRef, useStat
 import type { PagerProps } from '../../src/adapters/Pager';
 
 /** A pager on CSS scroll snapping. The other pages are visible only during a swipe. */
-export function PreviewPager({ pageIndex, onPageChange, children }: PagerProps): ReactElement {
+export function PreviewPager({
+  pageIndex,
+  onPageChange,
+  onSwipeStart,
+  children,
+}: PagerProps): ReactElement {
   const pagerRef = useRef<HTMLDivElement>(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -16,6 +21,7 @@ export function PreviewPager({ pageIndex, onPageChange, children }: PagerProps):
     if (clientWidth === 0) return;
     const nearestIndex = Math.round(scrollLeft / clientWidth);
     const isSnapped = Math.abs(scrollLeft - nearestIndex * clientWidth) < 2;
+    if (!isSnapped && !isSwiping) onSwipeStart();
     setIsSwiping(!isSnapped);
     if (isSnapped && nearestIndex !== pageIndex) onPageChange(nearestIndex);
   }

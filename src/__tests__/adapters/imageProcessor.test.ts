@@ -5,7 +5,7 @@ import { createTransparentPng, openImage, readQuadrantColors } from '../../../te
 import { nativeImageProcessor } from '../../adapters/native/nativeImageProcessor';
 import { FULL_CROP, NO_EDIT } from '../../utils/crop';
 
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -42,6 +42,14 @@ it('downsamples while decoding, and passes the bitmap to the manipulator', async
 
   expect(Image.loadAsync).toHaveBeenCalledWith({ uri: URI }, { maxWidth: 4096, maxHeight: 4096 });
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith(decoded);
+});
+
+it('leaves no copy of the source in the disk cache', async () => {
+  const { decoded } = mockModules();
+
+  await nativeImageProcessor.render(URI, OPTIONS);
+
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
 it('passes an animated image by URI', async () => {

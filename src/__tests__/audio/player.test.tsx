@@ -55,7 +55,7 @@ it('plays from a bookmark', async () => {
 
 it('seeks by screen reader and speaks the position', async () => {
   const { playback } = await playLesson();
-  const seekBar = screen.getByRole('slider', { name: 'Position: Lesson' });
+  const seekBar = screen.getByRole('adjustable', { name: 'Position: Lesson' });
 
   fireEvent(seekBar, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
@@ -65,7 +65,7 @@ it('seeks by screen reader and speaks the position', async () => {
 
 it('seeks to where a drag ends', async () => {
   await openClassWithRecordings([{}]);
-  const seekBar = await screen.findByRole('slider');
+  const seekBar = await screen.findByRole('adjustable');
   await fireEventAsync(seekBar, 'layout', { nativeEvent: { layout: { width: 200, height: 48 } } });
 
   await act(async () =>
@@ -86,7 +86,7 @@ it('returns to the start and lets the screen sleep when it finishes', async () =
 
   act(() => playback.emitEnd('finished'));
 
-  expect(screen.getByRole('slider', { name: 'Position: Lesson' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Position: Lesson' })).toHaveAccessibilityValue({
     now: 0,
   });
   expect(adapters.keepAwake.isActive).toBe(false);

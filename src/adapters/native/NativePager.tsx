@@ -5,7 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { PagerProps } from '../Pager';
 
-export function NativePager({ pageIndex, onPageChange, children }: PagerProps): ReactElement {
+export function NativePager({
+  pageIndex,
+  onPageChange,
+  onSwipeStart,
+  children,
+}: PagerProps): ReactElement {
   const pagerRef = useRef<PagerView>(null);
   const [initialPageIndex] = useState(pageIndex);
   const nativePageIndex = useRef(pageIndex);
@@ -30,6 +35,9 @@ export function NativePager({ pageIndex, onPageChange, children }: PagerProps): 
       ref={pagerRef}
       style={styles.pager}
       initialPage={initialPageIndex}
+      onPageScrollStateChanged={({ nativeEvent }) => {
+        if (nativeEvent.pageScrollState === 'dragging') onSwipeStart();
+      }}
       onPageSelected={(event) => handlePageSelected(event.nativeEvent.position)}
     >
       {children.map((page, index) => (

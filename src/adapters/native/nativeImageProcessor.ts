@@ -23,8 +23,11 @@ async function releaseAfter<Resource extends { release(): void }, Result>(
 }
 
 // The manipulator decodes a URI at full size, whereas expo-image downsamples while it decodes.
-function decodeImage(uri: string, maxSidePx: number): Promise<ImageRef> {
-  return Image.loadAsync({ uri }, { maxWidth: maxSidePx, maxHeight: maxSidePx });
+async function decodeImage(uri: string, maxSidePx: number): Promise<ImageRef> {
+  const image = await Image.loadAsync({ uri }, { maxWidth: maxSidePx, maxHeight: maxSidePx });
+  // loadAsync always writes to the disk cache, where a copy would outlive a purged photo.
+  await Image.clearDiskCache();
+  return image;
 }
 
 function transformImage(

@@ -53,7 +53,8 @@ export function SeekBar({ content, label, positionMs, onSeek }: SeekBarProps): R
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('audio.player.position', { label })}
         aria-valuemin={0}
         aria-valuemax={content.durationSec}

@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../config/tokens';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useGetMediaFileQuery } from '../../store/endpoints/mediaFiles';
 import { RemoteFileNotice } from '../backup/RemoteFileNotice';
@@ -20,6 +21,8 @@ type BlockImageProps = {
   label: string;
   onPress: () => void;
   onLongPress: (() => void) | undefined;
+  /** A button over the image's corner. It is not shown without the image. */
+  action?: ReactNode;
 };
 
 /** Shows an image's thumbnail at the card's width. Its height is final before the image loads. */
@@ -30,6 +33,7 @@ export function BlockImage({
   label,
   onPress,
   onLongPress,
+  action,
 }: BlockImageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,26 +53,29 @@ export function BlockImage({
 
   return (
     <>
-      <Touchable
-        aria-label={label}
-        accessibilityHint={t('viewer.openHint')}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        style={[styles.frame, { aspectRatio }]}
-        testID="block-image"
-      >
-        {uri && (
-          <Image
-            source={{ uri }}
-            accessibilityLabel=""
-            contentFit="contain"
-            cachePolicy="memory"
-            recyclingKey={fileId}
-            onError={() => setFailedUri(uri)}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </Touchable>
+      <View>
+        <Touchable
+          aria-label={label}
+          accessibilityHint={t('viewer.openHint')}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={[styles.frame, { aspectRatio }]}
+          testID="block-image"
+        >
+          {uri && (
+            <Image
+              source={{ uri }}
+              accessibilityLabel=""
+              contentFit="contain"
+              cachePolicy="memory"
+              recyclingKey={fileId}
+              onError={() => setFailedUri(uri)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Touchable>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
       {isRemote && <RemoteFileNotice fileId={fileId} />}
     </>
   );
@@ -76,4 +83,5 @@ export function BlockImage({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { width: '100%', backgroundColor: colors.surfaceMuted },
+  action: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 }));

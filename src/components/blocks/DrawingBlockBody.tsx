@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/tokens';
 import type { DrawingContent } from '../../types/blockContent';
 import { IconButton } from '../IconButton';
 import type { BlockBodyProps } from './BlockBodyProps';
@@ -24,31 +22,26 @@ export function DrawingBlockBody({
     return <MissingFileNotice />;
   }
   return (
-    <View>
-      <BlockImage
-        fileId={content.renderFileId}
-        width={content.width}
-        height={content.height}
-        label={content.plain ? t('drawing.blockLabel', { name, text: content.plain }) : name}
-        onPress={() => navigation.navigate('ImageViewer', { blockId })}
-        onLongPress={onLongPress}
-      />
-      {canEdit && (
-        <IconButton
-          icon="pencil"
-          label={t('drawing.edit')}
-          variant="tinted"
-          onPress={() =>
-            navigation.navigate('DrawingEditor', { blockId, target: { classId, section } })
-          }
-          style={styles.editButton}
-          testID="drawing-edit"
-        />
-      )}
-    </View>
+    <BlockImage
+      fileId={content.renderFileId}
+      width={content.width}
+      height={content.height}
+      label={content.plain ? t('drawing.blockLabel', { name, text: content.plain }) : name}
+      onPress={() => navigation.navigate('ImageViewer', { blockId })}
+      onLongPress={onLongPress}
+      action={
+        canEdit && (
+          <IconButton
+            icon="pencil"
+            label={t('drawing.edit')}
+            variant="tinted"
+            onPress={() =>
+              navigation.navigate('DrawingEditor', { blockId, target: { classId, section } })
+            }
+            testID="drawing-edit"
+          />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  editButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
-});

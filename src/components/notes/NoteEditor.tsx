@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import type { RichTextEditorHandle } from '../../adapters/NotesAdapters';
 import { radius, spacing } from '../../config/tokens';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useNoteEditor } from '../../hooks/useNoteEditor';
+import { useAppSelector } from '../../store/hooks';
 import type { EditableBlock } from '../../types/notebook';
 import type { TextFormat } from '../../types/richText';
 import type { BlockEditorParams } from '../../types/routes';
@@ -36,6 +37,14 @@ export function NoteEditor({ params, editable }: NoteEditorProps): ReactNode {
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
   const [isDictationHelpOpen, setIsDictationHelpOpen] = useState(false);
   const { status } = autosave.state;
+
+  const isBehindPinPad = useAppSelector(({ teacherMode }) => teacherMode.interruptedActor !== null);
+  // Keyboard.dismiss does not reach a WebView, which would keep taking input.
+  useEffect(() => {
+    if (isBehindPinPad) {
+      editorRef.current?.blur();
+    }
+  }, [isBehindPinPad]);
 
   function runAction(action: PellAction): void {
     editorRef.current?.runAction(action);

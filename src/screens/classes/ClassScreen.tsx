@@ -23,8 +23,8 @@ export function ClassScreen({ navigation, route }: RootScreenProps<'Class'>): Re
   const { Pager } = useAdapters();
   const query = useGetClassQuery(classId);
   useTeacherModeLifetime(classId);
-  // A section loads its blocks when it is first shown, and then keeps its scroll position.
-  const [mountedSections, setMountedSections] = useState([section]);
+  // A section loads its blocks when it is shown or swiped to, and then keeps its scroll position.
+  const [mountedSections, setMountedSections] = useState<readonly Section[]>([section]);
   if (!mountedSections.includes(section)) {
     setMountedSections([...mountedSections, section]);
   }
@@ -60,6 +60,7 @@ export function ClassScreen({ navigation, route }: RootScreenProps<'Class'>): Re
         </View>
         <Pager
           pageIndex={SECTIONS.indexOf(section)}
+          onSwipeStart={() => setMountedSections(SECTIONS)}
           onPageChange={(pageIndex) => selectSection(SECTIONS[pageIndex])}
         >
           {SECTIONS.map((name) => (
