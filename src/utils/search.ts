@@ -1,4 +1,5 @@
 import type { SnippetSegment } from '../types/search';
+import { joinLines } from './joinLines';
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 
@@ -17,9 +18,7 @@ export function createMatchExpression(query: string): string | null {
 }
 
 export function parseSnippet(snippet: string): SnippetSegment[] {
-  return snippet
-    .trim()
-    .replace(/\s*\n\s*/g, ' · ')
+  return joinLines(snippet)
     .split(MATCH_DELIMITER)
     .map((text, index) => ({ text, isMatch: index % 2 === 1 }))
     .filter(({ text }) => text !== '');

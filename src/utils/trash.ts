@@ -5,7 +5,7 @@ import { DELETED_RETENTION_DAYS } from '../config/limits';
 import type { Timestamp } from '../types/records';
 import type { DeletedRecord } from '../types/trash';
 import { formatDuration } from './formatting';
-import { normalizeLine } from './text';
+import { joinLines } from './joinLines';
 
 /** Counts a started day as a whole one, so the result goes from 30 down to 1. */
 export function getRemainingDayCount(expiresAt: Timestamp, now: Timestamp): number {
@@ -19,7 +19,7 @@ export function describeDeletedRecord(
   t: TFunction,
 ): { title: string; details: string } {
   const { type, block, folderName, childCount: count } = record;
-  const excerpt = normalizeLine(record.excerpt ?? '');
+  const excerpt = joinLines(record.excerpt ?? '');
   const className = t('common.className', { number: record.classNumber });
 
   if (block) {

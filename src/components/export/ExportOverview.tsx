@@ -9,11 +9,11 @@ import { IconTile } from '../IconTile';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
-/** The file that will be shared, and what it cannot hold. */
+/** The file that will be shared, and the images that it will lack. */
 export function ExportOverview({ summary }: { summary: ExportSummary }): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { fileName, blockCount, missingImageCount, hasRecordings } = summary;
+  const { fileName, blockCount, missingImageCount } = summary;
 
   return (
     <>
@@ -31,7 +31,6 @@ export function ExportOverview({ summary }: { summary: ExportSummary }): ReactEl
       {missingImageCount > 0 && (
         <Notice tone="warning" message={t('export.missingImages', { count: missingImageCount })} />
       )}
-      {hasRecordings && <Notice message={t('export.recordings')} />}
     </>
   );
 }

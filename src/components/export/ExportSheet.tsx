@@ -63,6 +63,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps): ReactElement 
             />
           </RowGroup>
         )}
+        {summary.hasRecordings && <Notice message={t('export.recordings')} />}
       </>
     );
   }
@@ -79,7 +80,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps): ReactElement 
     </>
   ) : (
     <Button
-      label={t(errorMessage ? 'common.retry' : 'export.create')}
+      label={t(errorMessage ? 'common.retry' : 'common.share')}
       icon="share-outline"
       onPress={() => void startExport({ language, isLargePrint })}
       testID="export-share"

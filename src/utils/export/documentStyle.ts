@@ -27,7 +27,7 @@ export async function createPrintFontCss(
  * since WebKit splits table rows across pages and never splits a line.
  */
 export function createDocumentCss(folderColor: FolderColor, isLargePrint: boolean): string {
-  const { colors, folderColors } = getPalette('light', isLargePrint);
+  const { colors, folderColors } = getPalette('light', false);
   const { accent } = folderColors[folderColor];
   const teacherAccent = folderColors.purple.accent;
 
@@ -41,7 +41,7 @@ export function createDocumentCss(folderColor: FolderColor, isLargePrint: boolea
     section + header { break-before: page; }
     header h1 { font-size: 1.6em; line-height: 1.25; }
     .folder { color: ${accent}; font-weight: 700; }
-    .detail { color: ${colors.textSecondary}; }
+    .detail { color: ${colors.textSecondary}; break-after: avoid; }
     section { padding-top: 1em; }
     .unbroken, .row { break-inside: avoid; }
     .section-name { padding: 0.3em 0 0.4em; color: ${accent}; font-size: 1.25em;
@@ -60,14 +60,15 @@ export function createDocumentCss(folderColor: FolderColor, isLargePrint: boolea
     .grid > * { font-size: 0; line-height: 0; white-space: nowrap; }
     .cell { position: relative; display: inline-block; width: var(--cell); height: var(--cell);
       vertical-align: top; text-align: center; white-space: pre;
-      border: solid ${colors.gridLine}; border-width: 0 1px 1px 0;
+      border: solid ${colors.gridLine}; border-width: 1px 1px 1px 0;
       font-size: calc(var(--cell) * var(--scale, 0.6)); line-height: var(--cell); }
-    .row:first-child .cell { border-top-width: 1px; }
+    .row + .row { margin-top: -1px; }
     .cell:first-child { border-left-width: 1px; }
     .cell.carried { line-height: calc(var(--cell) * 1.28); }
-    .cell > * { position: absolute; }
+    .cell > * { position: absolute; z-index: 1; }
     .carry { top: 0; right: 0; left: 0; color: ${colors.danger}; font-weight: 700;
       font-size: calc(var(--cell) * 0.32); line-height: 1.15; }
+    .blank .carry { font-size: calc(var(--cell) * 0.42); }
     .strike { top: 54%; right: 4%; left: 4%; border-top: 2px solid ${colors.danger};
       transform: rotate(-45deg); }
     .bottom-line { right: -1px; bottom: -1px; left: -1px; border-bottom: 3px solid ${colors.text}; }

@@ -60,6 +60,6 @@ function renderCell(value: string, mark: GridMark | undefined): string {
     mark?.hasBottomLine && '<span class="bottom-line"></span>',
     mark?.hasLeftLine && '<span class="left-line"></span>',
   ];
-  const className = mark?.carry ? 'cell carried' : 'cell';
+  const className = mark?.carry ? `cell ${value ? 'carried' : 'blank'}` : 'cell';
   return `<span class="${className}"${style}>${children.filter(Boolean).join('')}</span>`;
 }
