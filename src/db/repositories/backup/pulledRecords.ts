@@ -1,13 +1,13 @@
-import { and, eq, isNull } from 'drizzle-orm/sql';
+import { and, eq, isNull, sql } from 'drizzle-orm/sql';
+import { getTableColumns } from 'drizzle-orm/utils';
 
-import { MAX_BATCH_RECORD_COUNT } from '../../../config/backup';
 import type { ClassEntry, RecordsByType, RecordType } from '../../../types/records';
 import { isBlock } from '../../../utils/backup/versions';
 import { getFileIds } from '../../../utils/blockContent';
 import type { Session } from '../../database';
 import { classEntries, tombstones } from '../../schema/records';
 import { RECORD_TABLES, storeRecord } from '../records';
-import { matchIds } from './jsonRows';
+import { matchIds, toJsonRows } from './jsonRows';
 
 /** Does what `storeRecord` does for each record, and inserts the plain new ones in bulk. */
 export async function storeRecords<Type extends RecordType>(
@@ -25,16 +25,28 @@ export async function storeRecords<Type extends RecordType>(
 
   const newRecords: RecordsByType[Type][] = [];
   for (const record of records) {
-    const hasFiles = isBlock(record) && getFileIds(record.content).length > 0;
-    if (existingIds.has(record.id) || record.deletedAt !== null || hasFiles) {
+    if (existingIds.has(record.id) || !canInsertInBulk(record)) {
       await storeRecord(session, type, record);
     } else {
       newRecords.push(record);
     }
   }
-  for (let index = 0; index < newRecords.length; index += MAX_BATCH_RECORD_COUNT) {
-    await session.insert(table).values(newRecords.slice(index, index + MAX_BATCH_RECORD_COUNT));
-  }
+
+  const columns = Object.entries(getTableColumns(table));
+  const columnNames = columns.map(([, column]) => sql.identifier(column.name));
+  const values = columns.map(([field]) => sql`value ->> ${field}`);
+  await session.run(sql`
+    insert into ${table} (${sql.join(columnNames, sql`, `)})
+    select ${sql.join(values, sql`, `)} from ${toJsonRows(newRecords)}`);
+}
+
+/** Deletes and files need rows in other tables, and SQLite can round a fraction in JSON. */
+function canInsertInBulk(record: RecordsByType[RecordType]): boolean {
+  return (
+    record.deletedAt === null &&
+    (!isBlock(record) ||
+      (getFileIds(record.content).length === 0 && Number.isInteger(record.position)))
+  );
 }
 
 export async function hasTombstone(session: Session, id: string): Promise<boolean> {
