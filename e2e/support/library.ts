@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import type { BlockKind } from '../../src/types/blockContent';
-import { openBlockMenu, openFolder } from '../notebook';
+import { getVisible, openBlockMenu, openFolder } from '../notebook';
 
 export async function searchFor(page: Page, query: string) {
   await page.getByTestId('tab-search').click();
@@ -16,10 +16,11 @@ export async function openRecentlyDeleted(page: Page) {
 }
 
 export async function deleteBlock(page: Page, kind: BlockKind) {
+  const card = await getVisible(page, `class-block-${kind}`).first().elementHandle();
   await openBlockMenu(page, kind);
   await page.getByTestId('block-menu-delete').click();
   await page.getByTestId('dialog-confirm').click();
-  await page.getByTestId('snackbar').waitFor();
+  await card?.waitForElementState('hidden');
 }
 
 export async function openFolderSettings(page: Page, name: string) {
