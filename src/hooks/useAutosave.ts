@@ -106,6 +106,8 @@ export function useAutosave({ params, editable, flushInput }: AutosaveOptions): 
     onFailure: reportFailure,
     onDiscard() {
       unsavedContent.current = null;
+      // On a full disk this can fail too, and the next launch then saves the draft.
+      writer.discardDraft().catch(() => undefined);
     },
   });
 

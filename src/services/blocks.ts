@@ -2,7 +2,8 @@ import { dequal } from 'dequal/lite';
 
 import type { Session } from '../db/database';
 import { getEndPosition } from '../db/repositories/blocks';
-import { deleteDraft } from '../db/repositories/drafts';
+import { findLiveClass } from '../db/repositories/classEntries';
+import { deleteDraft, findDraft, storeDraft } from '../db/repositories/drafts';
 import {
   createRecord,
   findRecord,
@@ -48,10 +49,16 @@ export async function setBlockCaption(
     if (block.content.kind === 'text') {
       throw new AppError('invalid_input', `Block ${blockId} is a text block and has no caption`);
     }
-    return replaceContent(session, block, {
+    const savedBlock = await replaceContent(session, block, {
       content: { ...block.content, ...captionField },
       baseContentVersion: block.contentVersion,
     });
+    // The drawing editor takes the caption from the block, so its draft is still current.
+    const draft = await findDraft(session, blockId);
+    if (draft?.baseContentVersion === block.contentVersion) {
+      await storeDraft(session, { ...draft, baseContentVersion: savedBlock.contentVersion });
+    }
+    return savedBlock;
   });
 }
 
@@ -60,9 +67,9 @@ async function createBlock(
   { blockId, target, content, actor }: BlockWrite,
 ): Promise<Block> {
   const author = authorizeNewBlock(target, actor);
-  // The class can be purged while an editor or the recorder is open.
-  const classEntry = await findRecord(session, 'classEntry', target.classId);
-  const classId = classEntry?.id ?? (await ensureRecoveredClass(session));
+  // The class can be deleted while an editor or the recorder is open.
+  const liveClass = await findLiveClass(session, target.classId);
+  const classId = liveClass?.classEntry.id ?? (await ensureRecoveredClass(session));
   const fields = {
     ...author,
     classId,

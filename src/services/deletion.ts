@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { DELETED_RETENTION_DAYS } from '../config/limits';
 import type { Session } from '../db/database';
 import { deleteDraft } from '../db/repositories/drafts';
+import { listDrawingDrafts } from '../db/repositories/drawingDrafts';
 import {
   listAllClassBlocks,
   listAllClassItems,
@@ -78,6 +79,12 @@ async function purgeWithDescendants(
     await unlinkAgendaItems(session, record.id);
     for (const block of await listAllClassBlocks(session, record.id)) {
       await purgeWithDescendants(session, 'block', block);
+    }
+    // A drawing that was never saved has a draft and no block.
+    for (const { blockId, target } of await listDrawingDrafts(session)) {
+      if (target.classId === record.id && !(await findRecord(session, 'block', blockId))) {
+        await deleteDraft(session, blockId);
+      }
     }
   } else if (type === 'block') {
     await deleteDraft(session, record.id);

@@ -55,6 +55,17 @@ it('saves a grid with lines only on Done', async () => {
   expect(await screen.findByTestId('grid-block')).toHaveAccessibleName('Grid');
 });
 
+it('saves a grid as feedback in teacher mode', async () => {
+  await renderApp({ seed: createTestClass });
+  await openLatestClass('teacher');
+  await pressTestId('teacher-enter');
+  await pressTestId('class-add-grid');
+
+  await pressTestId('grid-done');
+
+  expect(await screen.findByTestId('class-block-grid')).toHaveTextContent(/Teacher/);
+});
+
 it('creates no block when an untouched grid is left with Back', async () => {
   const { listBlocks } = await openNewGrid();
 

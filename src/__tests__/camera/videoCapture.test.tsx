@@ -24,6 +24,17 @@ describe('recording', () => {
     expect(screen.queryByTestId('dialog')).toBeNull();
   });
 
+  it('saves the video as feedback in teacher mode', async () => {
+    const { listBlocks } = await openTestClass({ section: 'teacher' });
+    await pressTestId('teacher-enter');
+    await startVideoRecording();
+
+    await pressTestId('camera-shutter');
+
+    await screen.findByRole('button', { name: 'Video, 0:12' });
+    expect(await listBlocks()).toMatchObject([{ authorRole: 'teacher' }]);
+  });
+
   it('shows a live timer', async () => {
     await openTestClass();
 

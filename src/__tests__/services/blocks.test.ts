@@ -10,9 +10,10 @@ import { findLiveClass } from '../../db/repositories/classEntries';
 import { listDrafts } from '../../db/repositories/drafts';
 import { getRecord } from '../../db/repositories/records';
 import { moveBlock, reorderBlock } from '../../services/blockOrder';
-import { saveBlock } from '../../services/blocks';
-import { purgeRecords } from '../../services/deletion';
+import { saveBlock, setBlockCaption } from '../../services/blocks';
+import { deleteRecord, purgeRecords } from '../../services/deletion';
 import { recoverDrafts, saveDraft } from '../../services/drafts';
+import { changeTeacherPin } from '../../services/teacherPin';
 import { STUDENT_ACTOR as actor, type Block, type BlockTarget } from '../../types/records';
 import { createConflictCopy } from '../../utils/conflictCopy';
 import { createId } from '../../utils/ids';
@@ -77,6 +78,15 @@ describe('saveBlock', () => {
     expect(parent?.folder.name).toBe('Recovered');
   });
 
+  it('saves a new block into the Recovered folder when the class was deleted', async () => {
+    await deleteRecord(context, { type: 'classEntry', id: target.classId, actor });
+
+    const { classId } = await saveBlock(context, createWrite('Still recording'));
+
+    const parent = await context.database.read((session) => findLiveClass(session, classId));
+    expect(parent?.folder.name).toBe('Recovered');
+  });
+
   it('refuses a student’s block in the Teacher section', async () => {
     const write = { ...createWrite('A'), target: { ...target, section: 'teacher' } as const };
 
@@ -91,6 +101,26 @@ describe('saveBlock', () => {
     });
 
     expect(block).toMatchObject({ authorRole: 'teacher', teacherLabel: 'Maths dept.' });
+  });
+});
+
+describe('with a PIN, a student', () => {
+  it.each<[string, (block: Block) => Promise<unknown>]>([
+    ['edit', (block) => saveBlock(context, createWrite('Changed', block))],
+    ['caption', ({ id }) => setBlockCaption(context, { blockId: id, caption: 'Changed', actor })],
+    ['move', ({ id }) => moveBlock(context, { blockId: id, target, actor })],
+    ['reorder', ({ id }) => reorderBlock(context, { blockId: id, toIndex: 1, actor })],
+    ['delete', ({ id }) => deleteRecord(context, { type: 'block', id, actor })],
+    ['purge', ({ id }) => purgeRecords(context, { references: [{ type: 'block', id }], actor })],
+    [
+      'delete the class of',
+      ({ classId: id }) => deleteRecord(context, { type: 'classEntry', id, actor }),
+    ],
+  ])('cannot %s feedback', async (_description, changeBlock) => {
+    const block = await createTestNote(context, { ...target, section: 'teacher' });
+    await changeTeacherPin(context, { currentPin: null, newPin: '2580' });
+
+    await expect(changeBlock(block)).rejects.toMatchObject({ code: 'teacher_locked' });
   });
 });
 

@@ -34,7 +34,7 @@ export function AgendaItemRow({ item, now, actions, link }: AgendaItemRowProps):
   const hasReminder = item.reminderOffsetMin !== null && !isDone && group !== 'overdue';
   const labelParts = [
     item.title,
-    group === 'overdue' && t('agenda.groups.overdue'),
+    group === 'overdue' && t('agenda.overdueItem'),
     due,
     hasReminder && t('agenda.hasReminder'),
   ];

@@ -32,7 +32,8 @@ export function GridBlockBody({
 
   const editorMetrics = getGridMetrics(content.cellSize, fontScale);
   const fittingRatio = (viewport.width - 2 * spacing.lg) / content.cols / editorMetrics.cellSide;
-  const sideRatio = Math.min(Math.max(fittingRatio, MIN_SIDE_RATIO), MAX_SIDE_RATIO);
+  // A grid that does not open in the editor is shown at the editor's size.
+  const sideRatio = canEdit ? Math.min(Math.max(fittingRatio, MIN_SIDE_RATIO), MAX_SIDE_RATIO) : 1;
   const side = Math.floor(editorMetrics.cellSide * sideRatio);
   const metrics = { cellSide: side, fontSize: editorMetrics.fontSize * 0.9 };
 

@@ -11,6 +11,7 @@ import { usePaper } from '../../hooks/drawing/usePaper';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { OpenedDrawing } from '../../services/drawing/openDrawing';
 import type { BlockEditorParams } from '../../types/routes';
+import { RecordingBar } from '../audio/RecordingBar';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
@@ -73,6 +74,7 @@ export function DrawingEditor({ params, opened }: DrawingEditorProps): ReactNode
         isFullWidth
         testID="drawing-editor"
       >
+        <RecordingBar />
         <DrawingCanvas editor={editor} photo={paper.photo?.image ?? null} fonts={opened.fonts} />
       </Screen>
       {(isSaving || paper.isImporting) && (

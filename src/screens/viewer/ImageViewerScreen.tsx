@@ -40,8 +40,11 @@ function ImageContent({ block }: { block: Block }): ReactElement {
       label={t('viewer.writeOver')}
       icon={isLargeText ? undefined : 'brush'}
       isCompact
-      // Replacing the viewer returns the student to the class, where the new drawing appears.
-      onPress={() => navigation.dispatch(StackActions.replace('DrawingEditor', writeOverParams))}
+      onPress={() => {
+        // The editor then returns to the section in which the new drawing appears.
+        navigation.dispatch(StackActions.popTo('Class', writeOverParams.target, { merge: true }));
+        navigation.navigate('DrawingEditor', writeOverParams);
+      }}
       testID="viewer-write-over"
     />
   );

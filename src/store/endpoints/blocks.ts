@@ -29,9 +29,11 @@ export const blockApi = notebookApi.injectEndpoints({
     }),
     saveBlock: build.mutation<Block, BlockWrite>({
       queryFn: runService(saveBlock),
-      // A new block can also create the Recovered folder.
-      invalidatesTags: (_block, _error, { baseContentVersion }) =>
-        baseContentVersion === null ? [...RECORD_TAGS, 'Draft'] : ['BlockContent', 'Draft'],
+      // A block whose class is gone creates the Recovered folder.
+      invalidatesTags: (block, _error, { baseContentVersion, target }) =>
+        baseContentVersion === null || block?.classId !== target.classId
+          ? [...RECORD_TAGS, 'Draft']
+          : ['BlockContent', 'Draft'],
     }),
     saveDraft: build.mutation<void, BlockWrite>({
       queryFn: runService(saveDraft),

@@ -17,7 +17,7 @@ export function addMaintenanceListeners(startListening: StartListening): void {
     actionCreator: appStarted,
     effect: async (_action, { extra, dispatch }) => {
       if ((await recoverDrafts(extra)) > 0) {
-        dispatch(notebookApi.util.invalidateTags([...RECORD_TAGS]));
+        dispatch(notebookApi.util.invalidateTags([...RECORD_TAGS, 'Draft']));
       }
     },
   });
