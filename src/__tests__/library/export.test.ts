@@ -15,6 +15,7 @@ import { updateRecord } from '../../db/repositories/records';
 import { shareBlockFile, sharePdf, summarizeExport, type PdfRequest } from '../../services/export';
 import type { ExportScope } from '../../types/export';
 import type { BlockTarget, ClassEntry } from '../../types/records';
+import { getMediaPaths } from '../../utils/mediaPaths';
 import { createTextContent } from '../../utils/richText/createTextContent';
 import { serializeRichText } from '../../utils/richText/serializeRichText';
 
