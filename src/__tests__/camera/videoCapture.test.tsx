@@ -225,7 +225,7 @@ describe('the gallery', () => {
   it('refuses a longer video and deletes its copy', async () => {
     const { adapters, listContents } = await pickVideo(754);
 
-    await screen.findByText(/lasts 12:34, and the limit is 10 minutes/);
+    await screen.findByText(/12:34 long, and the limit is 10 minutes/);
 
     expect(await listContents()).toEqual([]);
     expect(adapters.fileStorage.files.size + adapters.fileStorage.externalFiles.size).toBe(0);
