@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +24,9 @@ export function Dialog({ title, message, actions, cancelLabel, onClose }: Dialog
   const insets = useSafeAreaInsets();
   const titleRef = useScreenReaderFocus();
   const cancelDialog = (): void => onClose(null);
+
+  // Unlike Keyboard.dismiss, this also closes the keyboard of a WebView.
+  useEffect(() => void KeyboardController.dismiss(), []);
 
   return (
     <Portal>

@@ -27,7 +27,11 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     enqueue: enqueueDialog,
     cancelAll: cancelDialogs,
   } = usePromptQueue<DialogOptions>();
-  const { current: pinPrompt, enqueue: requestTeacherPin } = usePromptQueue<PinPurpose>();
+  const {
+    current: pinPrompt,
+    enqueue: requestTeacherPin,
+    cancelAll: cancelPinRequests,
+  } = usePromptQueue<PinPurpose>();
 
   const overlays = useMemo<Overlays>(
     () => ({
@@ -43,8 +47,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         cancelDialogs();
       },
       requestTeacherPin,
+      cancelPinRequests,
     }),
-    [cancelDialogs, enqueueDialog, requestTeacherPin],
+    [cancelDialogs, cancelPinRequests, enqueueDialog, requestTeacherPin],
   );
   const closeSnackbar = useCallback(() => setSnackbar(null), []);
 

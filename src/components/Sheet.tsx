@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -58,15 +57,20 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const titleRef = useScreenReaderFocus();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  // An entering layout animation would keep the frame from mount if content loads while it runs.
+  useEffect(() => {
+    offsetY.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+  }, [offsetY]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(spacing.sm)
-    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate((event) => offsetY.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      dragOffset.set(withTiming(0));
+      offsetY.set(withTiming(0));
       if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
         onClose();
       }
@@ -78,12 +82,8 @@ function SheetPanel({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.md }]}
     >
-      <Animated.View
-        entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-        exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
-        style={styles.frame}
-      >
-        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
+      <Animated.View exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)} style={styles.frame}>
+        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, offsetStyle]}>
           <View
             role="dialog"
             aria-modal

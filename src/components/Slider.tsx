@@ -51,7 +51,8 @@ export function Slider({
       />
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={stepCount}

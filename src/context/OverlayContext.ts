@@ -40,6 +40,7 @@ export type Overlays = {
   dismissAll: () => void;
   /** Resolves with the PIN once it is verified, or null when the PIN pad is closed. */
   requestTeacherPin: (purpose: PinPurpose) => Promise<string | null>;
+  cancelPinRequests: () => void;
 };
 
 export type PortalLayer = { id: string; content: ReactNode; isVisible: boolean };

@@ -14,11 +14,18 @@ import { useLatestRef } from './useLatestRef';
 export function useTeacherModeLifetime(classId: string): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { dismissAll, requestTeacherPin } = useOverlays();
+  const { cancelPinRequests, dismissAll, requestTeacherPin } = useOverlays();
   const hasPinRef = useLatestRef(useHasTeacherPin());
   const interruptedActor = useAppSelector((state) => state.teacherMode.interruptedActor);
 
-  useEffect(() => () => void dispatch(endTeacherMode()), [classId, dispatch]);
+  useEffect(
+    () => () => {
+      dispatch(endTeacherMode());
+      // A tap on a reminder can close the class while its PIN pad is open.
+      cancelPinRequests();
+    },
+    [cancelPinRequests, classId, dispatch],
+  );
 
   useEffect(() => {
     if (interruptedActor?.classId !== classId || !hasPinRef.current) {
@@ -29,12 +36,19 @@ export function useTeacherModeLifetime(classId: string): void {
     if (navigation.isFocused()) {
       return;
     }
+    let isClassOpen = true;
     void requestTeacherPin('resume').then((pin) => {
+      if (!isClassOpen) {
+        return;
+      }
       if (pin === null) {
         navigation.dispatch(StackActions.popTo('Class', { classId }, { merge: true }));
       } else {
         dispatch(startTeacherMode(interruptedActor));
       }
     });
+    return () => {
+      isClassOpen = false;
+    };
   }, [classId, dismissAll, dispatch, hasPinRef, interruptedActor, navigation, requestTeacherPin]);
 }

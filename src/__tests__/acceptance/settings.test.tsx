@@ -17,7 +17,7 @@ async function seedNote(context: TestContext) {
 }
 
 async function adjustSlider(name: string, actionName: string, stepCount: number) {
-  const slider = await screen.findByRole('slider', { name });
+  const slider = await screen.findByRole('adjustable', { name });
   for (let step = 0; step < stepCount; step += 1) {
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
   }
@@ -65,7 +65,7 @@ it('stops the font scale at 80%', async () => {
 
   await adjustSlider('Text size', 'decrement', 5);
 
-  expect(screen.getByRole('slider', { value: { text: '80%' } })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { value: { text: '80%' } })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Decrease: Text size' })).toBeDisabled();
 });
 
@@ -76,7 +76,7 @@ it('stops the read-aloud speed at 2.0', async () => {
 
   await adjustSlider('Read-aloud speed', 'increment', 12);
 
-  expect(screen.getByRole('slider', { value: { text: '2.0×' } })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { value: { text: '2.0×' } })).toBeOnTheScreen();
 });
 
 it('applies wider spacing', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { setCurrentTime } from '../../../test/clock';
 import type { TestContext } from '../../../test/createTestContext';
@@ -136,6 +136,20 @@ describe('teacher mode', () => {
 });
 
 describe('PIN pad', () => {
+  it('closes with its class when a reminder is tapped, and leaves the tabs in place', async () => {
+    const { adapters } = await renderApp({ seed: seedLockedClass });
+    await enterTeacherMode();
+    await typeNote('Check the carry');
+    await backgroundAndReturn();
+    await screen.findByTestId('pin-pad');
+
+    await act(async () => adapters.reminders.tapNotification('deleted-item'));
+
+    await pressTestId('tab-folders');
+    await openLatestClass('teacher');
+    expect(await screen.findByTestId('teacher-enter')).toBeOnTheScreen();
+  });
+
   it('deletes the last digit', async () => {
     await renderApp({ seed: seedLockedClass });
     await openPinPad();

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, radius, spacing } from '../../config/tokens';
@@ -53,7 +54,8 @@ export function PinPad({
     t('teacher.pin.progress', { entered, total: PIN_LENGTH });
 
   useBackHandler(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  // Unlike Keyboard.dismiss, this also closes the keyboard of a WebView.
+  useEffect(() => void KeyboardController.dismiss(), []);
 
   async function changePin(nextPin: string): Promise<void> {
     if (pin.length === PIN_LENGTH) {
