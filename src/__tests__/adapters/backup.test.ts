@@ -4,7 +4,7 @@ import { fetch } from 'expo/fetch';
 import { createNativeBackupTransport } from '../../adapters/native/createNativeBackupTransport';
 import { createNativeNetworkMonitor } from '../../adapters/native/createNativeNetworkMonitor';
 import { listenForRevisions } from '../../lib/backupApi/liveUpdates';
-import { putChunk } from '../../lib/backupApi/mediaRequests';
+import { getChunk, putChunk } from '../../lib/backupApi/mediaRequests';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
@@ -35,6 +35,20 @@ describe('the backup transport', () => {
         'Content-Digest': 'sha-256=:ungWv48Bz+pBQUDeXa4iI7ADYaOWF3qctBD/YfIAFa0=:',
       },
     });
+  });
+
+  it('times out a response whose body never settles, as on Android after a cut', async () => {
+    jest.useFakeTimers();
+    (fetch as jest.Mock).mockResolvedValue({
+      status: 206,
+      arrayBuffer: () => new Promise(() => {}),
+    });
+
+    const outcome = getChunk({ transport }, 'file', 0, 10).catch((error) => error.name);
+    await jest.advanceTimersByTimeAsync(120_000);
+    jest.useRealTimers();
+
+    expect(await outcome).toBe('NetworkError');
   });
 
   it('opens the socket with the token as a subprotocol, and closes it on abort', async () => {

@@ -113,6 +113,17 @@ describe('downloads', () => {
     expect(await readNotebook(newPhone)).toEqual(await readNotebook(phone));
   });
 
+  it('tries again on foreground, after the student has freed space', async () => {
+    const { phone, newPhone } = await prepareRestore();
+    newPhone.adapters.fileStorage.freeBytes = 0;
+    const app = await startStore(newPhone);
+    newPhone.adapters.fileStorage.freeBytes = 1e9;
+
+    await app.dispatch(appForegrounded());
+
+    expect(await readNotebook(newPhone)).toEqual(await readNotebook(phone));
+  });
+
   it('fails only the files that are missing or do not fit', async () => {
     const { server, newPhone, contents } = await prepareRestore();
     server.getNotebook(EMAIL).media.files.delete(contents.photo.fileId);

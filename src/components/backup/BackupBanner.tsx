@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { BackupAccount } from '../../types/backup';
@@ -17,6 +18,11 @@ export function BackupBanner({ account, status }: BackupBannerProps): ReactEleme
   const { t } = useTranslation();
   const { formatBytes, formatRelativeDateTime } = useFormatters();
   const now = useCurrentTime();
+
+  const headline = t(`backup.status.${status.kind}`, {
+    count: 'count' in status ? status.count : 0,
+  });
+  useAnnouncement(status.kind === 'complete' || status.kind === 'failed' ? headline : undefined);
 
   const details = [
     account.lastBackupAt === null
@@ -36,7 +42,7 @@ export function BackupBanner({ account, status }: BackupBannerProps): ReactEleme
         {account.email}
       </Text>
       <Text role="heading" variant="heading" color="onBanner" testID="backup-status">
-        {t(`backup.status.${status.kind}`, { count: 'count' in status ? status.count : 0 })}
+        {headline}
       </Text>
       {'total' in status && (
         <View style={styles.progress}>

@@ -88,7 +88,7 @@ async function requestMedia(
       headers: { ...getAuthorizationHeaders(connection), ...request.headers },
       signal: controller.signal,
     });
-    const bytes = new Uint8Array(await rawResponse.arrayBuffer());
+    const bytes = await readBody(rawResponse, controller.signal);
     response = { status: rawResponse.status, headers: rawResponse.headers, bytes };
   } catch {
     throw new NetworkError(path);
@@ -101,6 +101,14 @@ async function requestMedia(
     throw new ApiError(path, response.status, parseJson(response));
   }
   return response;
+}
+
+/** On Android, expo/fetch never settles `arrayBuffer` when the connection drops during the body. */
+function readBody(response: BinaryResponse, signal: AbortSignal): Promise<Uint8Array> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', reject);
+    response.arrayBuffer().then((buffer) => resolve(new Uint8Array(buffer)), reject);
+  });
 }
 
 function parseJson({ bytes }: MediaResponse): unknown {

@@ -14,6 +14,7 @@ import { runUploadTask } from '../backup/uploadTask';
 import { addWorker } from '../backup/worker';
 import {
   accountChanged,
+  downloadFailuresCleared,
   downloadsRequested,
   networkChanged,
   syncRequested,
@@ -68,6 +69,7 @@ function addTriggerListeners(startListening: StartListening): void {
       (appForegrounded.match(action) || !dequal(backup.network, previousState.backup.network)),
     effect: (_action, { dispatch, getState }) => {
       dispatch(networkFailuresRequeued());
+      dispatch(downloadFailuresCleared());
       if (selectIsSignedIn(getState())) {
         dispatch(syncRequested());
       }
