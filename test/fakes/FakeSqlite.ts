@@ -7,6 +7,8 @@ const WRITE_STATEMENT = /^\s*(insert|update|delete|replace|create|alter|drop)\b/
 /** A real SQLite database that outlives the app's connections and can simulate a full disk. */
 export class FakeSqlite {
   private readonly database: Libsql.Database;
+  /** Prepared once each, as the phone's adapter does. */
+  private readonly statements = new Map<string, Libsql.Statement>();
   private appConnection: SqlConnection | null = null;
   private readonly killedConnections = new Set<SqlConnection>();
   private transaction: { owner: SqlConnection; waiters: (() => void)[] } | null = null;
@@ -72,13 +74,15 @@ export class FakeSqlite {
   }
 
   private runStatement(sql: string, parameters: SqlValue[]): SqlValue[][] {
-    const statement = this.database.prepare(sql);
-    if (statement.columns().length === 0) {
-      statement.run(parameters);
-      return [];
-    }
+    const statement = this.statements.get(sql) ?? this.database.prepare(sql);
+    // A statement that fails is not reused.
+    this.statements.delete(sql);
+    let rows: SqlValue[][] = [];
+    if (statement.columns().length === 0) statement.run(parameters);
+    else rows = statement.raw().all(parameters) as SqlValue[][];
+    this.statements.set(sql, statement);
     // The native module creates its arrays outside Jest's realm, where strict equality fails.
-    return Array.from(statement.raw().all(parameters) as SqlValue[][], (row) => [...row]);
+    return Array.from(rows, (row) => [...row]);
   }
 
   private endTransaction() {

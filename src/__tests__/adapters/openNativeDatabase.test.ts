@@ -20,8 +20,19 @@ it('binds the parameters and returns rows as arrays', async () => {
   expect(mockStatement.executeForRawResultAsync).toHaveBeenCalledWith(['a', 1]);
 });
 
-it('finalizes the statement', async () => {
-  await (await openNativeDatabase()).execute('SELECT 1', []);
+it('prepares a repeated statement once', async () => {
+  const connection = await openNativeDatabase();
+
+  await connection.execute('SELECT ?', [1]);
+  await connection.execute('SELECT ?', [2]);
+
+  expect(mockPrepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('finalizes a statement when more than 100 are cached', async () => {
+  const connection = await openNativeDatabase();
+
+  for (let index = 0; index <= 100; index++) await connection.execute(`SELECT ${index}`, []);
 
   expect(mockStatement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
