@@ -160,7 +160,7 @@ test("shows another device's edit, but not in an open editor", async ({
   await page.keyboard.type(' by the phone');
   await closeNoteEditor(page);
 
-  await expect(tablet.getByText(/^A note was changed on two devices/)).toBeVisible();
+  await expect(tablet.getByText(/^An item was changed on two devices/)).toBeVisible();
   await expect(getVisible(tablet, 'class-block-text')).toContainText('Shared by the phone');
   await tablet.close();
 });

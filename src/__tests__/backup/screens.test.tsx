@@ -185,7 +185,7 @@ describe('a class', () => {
     expect(screen.getByTestId('note-editor')).toHaveDisplayValue('<div>original</div>');
     fireEvent.changeText(editor, '<div>from the editor</div>');
 
-    await screen.findByText(/^A note was changed on two devices/);
+    await screen.findByText(/^An item was changed on two devices/);
     expect(await readNoteTexts(phone)).toEqual({
       live: ['from the editor'],
       copies: ['from the tablet'],
