@@ -1,19 +1,32 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { listScreens, openScreen, VARIANTS } from './support/screenCatalogue';
 
 // Lists and canvases draw a few frames after their container appears, and signal nothing.
-const DRAW_DELAY_MS = 400;
+const DRAW_DELAY_MS = 500;
+const TABLET_VIEWPORT = { width: 1180, height: 820 };
+
+async function saveScreenshot(page: Page, name: string) {
+  await page.waitForTimeout(DRAW_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${name}.png`, animations: 'disabled' });
+}
 
 for (const screen of listScreens()) {
-  for (const variant of VARIANTS) {
-    test(`${screen.area}/${screen.name} ${variant.name}`, async ({ page }) => {
-      await openScreen(page, screen, variant);
-      await page.waitForTimeout(DRAW_DELAY_MS);
-      await page.screenshot({
-        path: `screenshots/${screen.area}/${screen.name}.${variant.name}.png`,
-        animations: 'disabled',
-      });
-    });
-  }
+  const name = `${screen.area}/${screen.name}`;
+
+  // The app follows the system's theme and the window, so one launch gives three pictures.
+  test(`${name} light, dark and tablet`, async ({ page }) => {
+    await openScreen(page, screen, VARIANTS.standard);
+    await saveScreenshot(page, `${name}.light`);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await saveScreenshot(page, `${name}.dark`);
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize(TABLET_VIEWPORT);
+    await saveScreenshot(page, `${name}.tablet`);
+  });
+
+  test(`${name} large`, async ({ page }) => {
+    await openScreen(page, screen, VARIANTS.large);
+    await saveScreenshot(page, `${name}.large`);
+  });
 }

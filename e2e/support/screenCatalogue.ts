@@ -18,25 +18,14 @@ export type CatalogueScreen = {
   open: (page: Page, t: TFunction) => Promise<unknown>;
 };
 
-export type Variant = {
-  name: string;
-  viewport: { width: number; height: number };
-  settings: Partial<Settings>;
-};
+type Variant = { viewport: { width: number; height: number }; settings: Partial<Settings> };
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SCREENS_DIRECTORY = path.join(__dirname, '../screens');
 
-export const VARIANTS: Variant[] = [
-  { name: 'light', viewport: PHONE_VIEWPORT, settings: { appearance: 'light' } },
-  { name: 'dark', viewport: PHONE_VIEWPORT, settings: { appearance: 'dark' } },
-  {
-    name: 'large',
-    viewport: { width: 320, height: 640 },
-    settings: { language: 'es', fontScale: 2 },
-  },
-  { name: 'tablet', viewport: { width: 1180, height: 820 }, settings: {} },
-];
+export const VARIANTS = {
+  standard: { viewport: { width: 390, height: 844 }, settings: {} },
+  large: { viewport: { width: 320, height: 640 }, settings: { language: 'es', fontScale: 2 } },
+} satisfies Record<string, Variant>;
 
 export function listScreens(): (CatalogueScreen & { area: string })[] {
   return readdirSync(SCREENS_DIRECTORY).flatMap((fileName) => {

@@ -36,7 +36,7 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { background, foreground } = VARIANT_COLORS[isChecked ? 'filled' : variant];
 
   return (
@@ -52,7 +52,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} size={12 + size / 4} color={color ?? foreground} />
+      <Icon name={icon} size={(isLargeText ? 18 : 12) + size / 4} color={color ?? foreground} />
     </Touchable>
   );
 }

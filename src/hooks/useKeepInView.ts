@@ -24,10 +24,13 @@ export function useKeepInView({
     if (viewportLength === 0) {
       return;
     }
-    // Shows as much of the neighbouring ranges as fits.
-    const margin = Math.max(Math.min(length, (viewportLength - length) / 2), 0);
-    const minOffset = start + length + margin - viewportLength;
-    const offset = Math.max(Math.min(Math.max(offsetRef.current, minOffset), start - margin), 0);
+    // The two ranges before this one come first, because they hold the numbers of a sum.
+    const spareLength = Math.max(viewportLength - length, 0);
+    const leadingMargin = Math.min(2 * length, spareLength);
+    const trailingMargin = Math.min(length, spareLength - leadingMargin);
+    const minOffset = start + length + trailingMargin - viewportLength;
+    const maxOffset = start - leadingMargin;
+    const offset = Math.max(Math.min(Math.max(offsetRef.current, minOffset), maxOffset), 0);
     if (offset !== offsetRef.current) {
       scrollViewRef.current?.scrollTo({ [axis]: offset, animated: !isReducedMotion });
     }

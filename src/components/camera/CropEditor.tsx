@@ -15,6 +15,7 @@ import { DarkScreen } from '../viewer/DarkScreen';
 import { CaptureTool } from './CaptureTool';
 import { CropCanvas } from './CropCanvas';
 import { CropEdgeButtons } from './CropEdgeButtons';
+import { HeaderSaveButton } from '../HeaderSaveButton';
 
 type CropEditorProps = { source: SourceImage; capture: PhotoCapture };
 
@@ -58,9 +59,7 @@ export function CropEditor({ source, capture }: CropEditorProps): ReactElement {
       leading="close"
       onLeadingPress={() => void confirmDiscard()}
       actions={
-        <Button
-          label={t('common.save')}
-          isCompact
+        <HeaderSaveButton
           isLoading={isBusy}
           onPress={() => capture.savePhotos(1, edit)}
           testID="crop-save"

@@ -12,7 +12,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import type { OpenedDrawing } from '../../services/drawing/openDrawing';
 import type { BlockEditorParams } from '../../types/routes';
 import { RecordingBar } from '../audio/RecordingBar';
-import { Button } from '../Button';
+import { HeaderSaveButton } from '../HeaderSaveButton';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -43,9 +43,7 @@ export function DrawingEditor({ params, opened }: DrawingEditorProps): ReactNode
   const header = (
     <ScreenHeader
       leading="close"
-      actions={
-        <Button label={t('common.save')} isCompact onPress={saveAndClose} testID="drawing-save" />
-      }
+      actions={<HeaderSaveButton onPress={saveAndClose} testID="drawing-save" />}
     >
       <View style={styles.historyButtons}>
         <IconButton
