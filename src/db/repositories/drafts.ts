@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm/sql';
+import { eq, sql } from 'drizzle-orm/sql';
 
 import type { BlockWrite } from '../../types/notebook';
 import { getFileIds } from '../../utils/blockContent';
 import type { Session } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { drafts } from '../schema/device';
 import { setFileReferences } from './mediaFiles';
 
@@ -23,11 +24,15 @@ export async function storeDraft(session: Session, draft: BlockWrite): Promise<v
   await setFileReferences(session, 'draft', draft.blockId, getFileIds(draft.content));
 }
 
-export async function deleteDraft(session: Session, blockId: string): Promise<void> {
-  const deletedRows = await session
+const deleteDraftQuery = definePreparedQuery((session) =>
+  session
     .delete(drafts)
-    .where(eq(drafts.blockId, blockId))
-    .returning({ blockId: drafts.blockId });
+    .where(eq(drafts.blockId, sql.placeholder('blockId')))
+    .returning({ blockId: drafts.blockId }),
+);
+
+export async function deleteDraft(session: Session, blockId: string): Promise<void> {
+  const deletedRows = await deleteDraftQuery(session).all({ blockId });
   if (deletedRows.length > 0) {
     await setFileReferences(session, 'draft', blockId, []);
   }

@@ -1,7 +1,8 @@
-import { and, eq, inArray, ne, notExists } from 'drizzle-orm/sql';
+import { and, eq, inArray, ne, notExists, sql } from 'drizzle-orm/sql';
 
 import type { MediaFile } from '../../types/mediaFile';
 import type { Session } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { fileReferences, mediaFiles } from '../schema/device';
 
 export async function insertMediaFile(session: Session, file: MediaFile): Promise<void> {
@@ -40,6 +41,17 @@ export function listUnreferencedFiles(session: Session): Promise<MediaFile[]> {
     .where(and(ne(mediaFiles.state, 'capturing'), notExists(references)));
 }
 
+const deleteReferencesQuery = definePreparedQuery((session) =>
+  session
+    .delete(fileReferences)
+    .where(
+      and(
+        eq(fileReferences.blockId, sql.placeholder('blockId')),
+        eq(fileReferences.ownerType, sql.placeholder('ownerType')),
+      ),
+    ),
+);
+
 /** Replaces an owner's references. The first reference to a file finishes its capture. */
 export async function setFileReferences(
   session: Session,
@@ -47,9 +59,7 @@ export async function setFileReferences(
   blockId: string,
   fileIds: string[],
 ): Promise<void> {
-  await session
-    .delete(fileReferences)
-    .where(and(eq(fileReferences.blockId, blockId), eq(fileReferences.ownerType, ownerType)));
+  await deleteReferencesQuery(session).run({ blockId, ownerType });
   if (fileIds.length === 0) {
     return;
   }

@@ -1,6 +1,4 @@
 import { dequal } from 'dequal/lite';
-import { eq } from 'drizzle-orm/sql';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { AppError } from '../../types/errors';
 import type {
@@ -15,20 +13,21 @@ import type {
 import { getFileIds } from '../../utils/blockContent';
 import { createId } from '../../utils/ids';
 import type { Session } from '../database';
-import { deletions, pendingRecords } from '../schema/device';
-import { agendaItems, blocks, classEntries, folders, tombstones } from '../schema/records';
+import { deletions } from '../schema/device';
 import { setFileReferences } from './mediaFiles';
+import {
+  deleteDeletionQuery,
+  deleteRecordQueries,
+  deleteTombstoneQuery,
+  getUpdateQuery,
+  insertPendingQuery,
+  selectRecordQueries,
+  selectTombstoneQuery,
+  upsertRecordQueries,
+  upsertTombstoneQuery,
+} from './recordQueries';
 
 // The one write path for folders, classes, blocks and agenda items.
-
-type RecordTable = SQLiteTable & { id: SQLiteColumn };
-
-export const RECORD_TABLES: Record<RecordType, RecordTable> = {
-  folder: folders,
-  classEntry: classEntries,
-  block: blocks,
-  agendaItem: agendaItems,
-};
 
 type AnyRecord = RecordsByType[RecordType];
 
@@ -41,8 +40,7 @@ export async function findRecord<Type extends RecordType>(
   type: Type,
   id: string,
 ): Promise<RecordsByType[Type] | null> {
-  const table = RECORD_TABLES[type];
-  const [record] = await session.select().from(table).where(eq(table.id, id));
+  const [record] = await selectRecordQueries[type](session).all({ id });
   return (record as RecordsByType[Type] | undefined) ?? null;
 }
 
@@ -65,7 +63,7 @@ export async function createRecord<Type extends RecordType>(
   fields: RecordFields<Type>,
   id: string = createId(),
 ): Promise<RecordsByType[Type]> {
-  const [tombstone] = await session.select().from(tombstones).where(eq(tombstones.id, id));
+  const [tombstone] = await selectTombstoneQuery(session).all({ id });
   const write = createWriteMetadata(tombstone?.updatedAt ?? 0);
   const record = { ...fields, ...write, id, createdAt: Date.now(), deletedAt: null };
   await storeRecord(session, type, record as RecordsByType[Type]);
@@ -93,8 +91,7 @@ export async function updateRecord<Type extends RecordType>(
     ...createWriteMetadata(previous.updatedAt),
   };
   const record = { ...previous, ...values };
-  const table = RECORD_TABLES[type];
-  await session.update(table).set(values).where(eq(table.id, previous.id));
+  await getUpdateQuery(type, Object.keys(values))(session).run(record);
   if (record.deletedAt !== previous.deletedAt) {
     await updateDeletionRow(session, type, record);
   }
@@ -109,10 +106,8 @@ export async function storeRecord<Type extends RecordType>(
   type: Type,
   record: RecordsByType[Type],
 ): Promise<void> {
-  const table: RecordTable = RECORD_TABLES[type];
-  const { id, ...values } = record;
-  await session.insert(table).values(record).onConflictDoUpdate({ target: table.id, set: values });
-  await session.delete(tombstones).where(eq(tombstones.id, id));
+  await upsertRecordQueries[type](session).run(record);
+  await deleteTombstoneQuery(session).run({ id: record.id });
   await updateDeletionRow(session, type, record);
   await updateFileReferences(session, record);
 }
@@ -137,21 +132,18 @@ export async function purgeRecordRow(
 
 /** Deletes the record's row, if there is one, and does not mark the tombstone pending. */
 export async function storeTombstone(session: Session, tombstone: Tombstone): Promise<void> {
-  const table = RECORD_TABLES[tombstone.type];
-  await session.delete(table).where(eq(table.id, tombstone.id));
-  await session.delete(deletions).where(eq(deletions.id, tombstone.id));
-  await setFileReferences(session, 'block', tombstone.id, []);
-  await session
-    .insert(tombstones)
-    .values(tombstone)
-    .onConflictDoUpdate({ target: tombstones.id, set: tombstone });
+  const { type, id } = tombstone;
+  await deleteRecordQueries[type](session).run({ id });
+  await deleteDeletionQuery(session).run({ id });
+  await setFileReferences(session, 'block', id, []);
+  await upsertTombstoneQuery(session).run(tombstone);
 }
 
 export async function markRecordPending(
   session: Session,
   reference: RecordReference,
 ): Promise<void> {
-  await session.insert(pendingRecords).values(reference).onConflictDoNothing();
+  await insertPendingQuery(session).run(reference);
 }
 
 /** `updatedAt` always increases, so a clock that was set back cannot lose an edit. */
@@ -167,7 +159,7 @@ async function updateDeletionRow(
   { id, deletedAt }: RecordMetadata,
 ): Promise<void> {
   if (deletedAt === null) {
-    await session.delete(deletions).where(eq(deletions.id, id));
+    await deleteDeletionQuery(session).run({ id });
   } else {
     await session.insert(deletions).values({ id, type, seenAt: Date.now() }).onConflictDoNothing();
   }

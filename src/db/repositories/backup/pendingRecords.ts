@@ -6,7 +6,7 @@ import type { Session } from '../../database';
 import { refusedWrites, stagedRecords } from '../../schema/backup';
 import { fileReferences, mediaFiles, pendingRecords } from '../../schema/device';
 import { blocks, tombstones } from '../../schema/records';
-import { RECORD_TABLES } from '../records';
+import { RECORD_TABLES } from '../recordQueries';
 import { matchIds, toJsonRows } from './jsonRows';
 
 /** An upper bound for everything in a serialized record apart from a block's content. */

@@ -6,7 +6,8 @@ import { isBlock } from '../../../utils/backup/versions';
 import { getFileIds } from '../../../utils/blockContent';
 import type { Session } from '../../database';
 import { classEntries, tombstones } from '../../schema/records';
-import { RECORD_TABLES, storeRecord } from '../records';
+import { RECORD_TABLES } from '../recordQueries';
+import { storeRecord } from '../records';
 import { matchIds, toJsonRows } from './jsonRows';
 
 /** Does what `storeRecord` does for each record, and inserts the plain new ones in bulk. */

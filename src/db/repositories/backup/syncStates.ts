@@ -7,7 +7,7 @@ import type { Session } from '../../database';
 import { refusedWrites, stagedRecords, syncStates } from '../../schema/backup';
 import { mediaFiles, pendingRecords } from '../../schema/device';
 import { tombstones } from '../../schema/records';
-import { RECORD_TABLES } from '../records';
+import { RECORD_TABLES } from '../recordQueries';
 import { matchIds, toJsonRows } from './jsonRows';
 
 /** Returns a lookup for the records with `ids`, whether they exist, were purged or are unknown. */
