@@ -4,6 +4,7 @@ import App from '../App';
 import type { Adapters } from '../src/adapters/Adapters';
 import { openNotebookDatabase } from '../src/db/database';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { keepCoveredScreenLayout } from './keepCoveredScreenLayout';
 import { previewOptions } from './previewOptions';
 import { loadLargeFolder } from './sample/loadLargeFolder';
 import { loadSampleNotebook } from './sample/loadSampleNotebook';
@@ -23,5 +24,6 @@ export async function startApp(): Promise<void> {
   const adapters = createPreviewAdapters();
   if (previewOptions.shouldLoadSample || previewOptions.classCount)
     await loadSampleIfEmpty(adapters);
+  keepCoveredScreenLayout();
   registerRootComponent(() => <App adapters={adapters} />);
 }
