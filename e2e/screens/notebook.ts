@@ -112,6 +112,28 @@ export const screens: CatalogueScreen[] = [
     },
   },
   {
+    name: 'block-caption',
+    async open(page) {
+      await openLatestClass(page, 'homework');
+      await openBlockMenu(page, 'grid');
+      await page.getByTestId('block-menu-caption').click();
+      await page.getByTestId('caption-editor-text').fill('478 + 256');
+    },
+  },
+  {
+    name: 'startup-error',
+    options: { sample: false },
+    async open(page) {
+      await page.addInitScript(() => {
+        Worker.prototype.postMessage = () => {
+          throw new Error('The SQLite worker is unreachable');
+        };
+      });
+      await page.reload();
+      await page.getByTestId('fatal-error-screen').waitFor();
+    },
+  },
+  {
     name: 'block-deleted',
     async open(page) {
       await openLatestClass(page);

@@ -18,6 +18,9 @@ const VARIANT_COLORS = {
   onBanner: { background: 'onBanner', foreground: 'bannerAccent' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
+// With large text, a longer label wraps and would leave its icon stranded at the edge.
+const MAX_LARGE_LABEL_LENGTH_WITH_ICON = 12;
+
 type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   variant?: keyof typeof VARIANT_COLORS;
@@ -39,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors, isHighContrast, isLargeText } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const hasRoomForIcon = !isLargeText || label.length <= MAX_LARGE_LABEL_LENGTH_WITH_ICON;
 
   return (
     <Touchable
@@ -56,7 +60,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={foreground} size={isLargeText ? 26 : 20} />}
+      {icon && hasRoomForIcon && !isLoading && (
+        <Icon name={icon} color={foreground} size={isLargeText ? 26 : 20} />
+      )}
       <Text weight="semibold" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

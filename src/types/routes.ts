@@ -44,7 +44,6 @@ export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScree
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
     interface RootParamList extends AppParamList {}

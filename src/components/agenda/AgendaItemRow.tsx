@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md + CHECK_SIZE + 10,
     paddingRight: spacing.md,
   },
-  stackedDetails: { marginTop: 0, paddingLeft: spacing.md },
+  stackedDetails: { marginTop: 0, paddingBottom: spacing.md, paddingLeft: spacing.md },
   due: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -101,7 +101,7 @@ export function GridEditor({ params, editable }: GridEditorProps): ReactElement 
     >
       <Screen testID="grid-editor" header={header} isFullWidth={isLandscape}>
         <View style={[styles.fill, isLandscape && styles.columns]}>
-          <View style={styles.fill}>
+          <View style={[styles.fill, isLandscape && styles.sideGrid]}>
             <EditableGrid state={state} dispatch={dispatch} />
             {autosave.state.status === 'failed' && (
               <NoticeArea>
@@ -112,6 +112,7 @@ export function GridEditor({ params, editable }: GridEditorProps): ReactElement 
           <ScrollView
             keyboardShouldPersistTaps="always"
             bounces={false}
+            contentContainerStyle={styles.controlsContent}
             style={[styles.controls, isLandscape && styles.sideControls]}
           >
             <RecordingBar />
@@ -145,5 +146,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   controls: { flexGrow: 0 },
+  controlsContent: { flexGrow: 1, justifyContent: 'center' },
+  sideGrid: { justifyContent: 'center' },
   sideControls: { width: '45%', maxWidth: 480 },
 });
