@@ -28,7 +28,7 @@ function getLine(page: Page, lineNumber: number) {
   return page.getByRole('button', { name: `This is line ${lineNumber} of the note`, exact: true });
 }
 
-async function pinch(page: Page, scale: number) {
+async function pinchReader(page: Page, scale: number) {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (span: number) => [
     { id: 0, x: 195 - span / 2, y: 300 },
@@ -130,7 +130,7 @@ test('a double tap zooms in on the tapped line, and a second one zooms out', asy
 test('a pinch stops at 5×', async ({ page }) => {
   await viewLongNote(page);
 
-  await pinch(page, 18);
+  await pinchReader(page, 18);
 
   await expect(page.getByTestId('zoom-level')).toHaveText('5×');
 });

@@ -43,7 +43,7 @@ function emitGestureEvent(payload: object) {
   });
 }
 
-export function drag(from: ScreenPoint, to: ScreenPoint, options: PointerOptions = {}) {
+export function dragOnCanvas(from: ScreenPoint, to: ScreenPoint, options: PointerOptions = {}) {
   const stepCount = 10;
   emitPointer('down', from, options);
   for (let step = 1; step <= stepCount; step++) {
@@ -54,7 +54,7 @@ export function drag(from: ScreenPoint, to: ScreenPoint, options: PointerOptions
   emitPointer('up', to, options);
 }
 
-export function tap(point: ScreenPoint) {
+export function tapCanvas(point: ScreenPoint) {
   emitPointer('down', point);
   emitPointer('up', point);
 }
@@ -65,7 +65,7 @@ export async function layOutCanvas(layout = CANVAS_SIZE) {
 }
 
 export async function typeTextAt(point: ScreenPoint, text: string) {
-  tap(point);
+  tapCanvas(point);
   fireEvent.changeText(await screen.findByLabelText('Your text'), text);
   await pressTestId('drawing-text-done');
 }

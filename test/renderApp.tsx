@@ -28,11 +28,11 @@ export async function renderApp<Seeded = undefined>({
   await renderAsync(<App adapters={adapters} />);
 
   /** Kills the app, so that nothing it does on unmount reaches the database, and starts it again. */
-  async function relaunch() {
+  async function relaunchApp() {
     adapters.sqlite.killApp();
     await screen.unmountAsync();
     await renderAsync(<App adapters={adapters} />);
   }
 
-  return { adapters, context, seeded, relaunch };
+  return { adapters, context, seeded, relaunch: relaunchApp };
 }

@@ -1,12 +1,12 @@
 import type { Adapters } from '../../src/adapters/Adapters';
-import { createPreviewCoreAdapters } from './createPreviewCoreAdapters';
-import { createPreviewAudioAdapters } from './createPreviewAudioAdapters';
-import { createPreviewCameraAdapters } from './createPreviewCameraAdapters';
-import { createPreviewDrawingAdapters } from './createPreviewDrawingAdapters';
-import { createPreviewNotesAdapters } from './createPreviewNotesAdapters';
-import { createPreviewBackupAdapters } from './createPreviewBackupAdapters';
-import { createPreviewLibraryAdapters } from './createPreviewLibraryAdapters';
 import { createPreviewAgendaAdapters } from './createPreviewAgendaAdapters';
+import { createPreviewAudioAdapters } from './createPreviewAudioAdapters';
+import { createPreviewBackupAdapters } from './createPreviewBackupAdapters';
+import { createPreviewCameraAdapters } from './createPreviewCameraAdapters';
+import { createPreviewCoreAdapters } from './createPreviewCoreAdapters';
+import { createPreviewDrawingAdapters } from './createPreviewDrawingAdapters';
+import { createPreviewLibraryAdapters } from './createPreviewLibraryAdapters';
+import { createPreviewNotesAdapters } from './createPreviewNotesAdapters';
 
 export function createPreviewAdapters(): Adapters {
   const core = createPreviewCoreAdapters();

@@ -29,7 +29,7 @@ export async function dragFingers(page: Page, ...drags: [from: Point, to: Point]
   for (let step = 0; step <= stepCount; step++) {
     const touchPoints = drags.map(([from, to], id) => ({
       id,
-      ...interpolate(from, to, step / stepCount),
+      ...interpolatePoint(from, to, step / stepCount),
     }));
     await session.send('Input.dispatchTouchEvent', {
       type: step ? 'touchMove' : 'touchStart',
@@ -52,11 +52,12 @@ export async function dragStylus(page: Page, from: Point, to: Point, force: numb
       clickCount: 1,
     });
   await send('mousePressed', from);
-  for (let step = 1; step <= 12; step++) await send('mouseMoved', interpolate(from, to, step / 12));
+  for (let step = 1; step <= 12; step++)
+    await send('mouseMoved', interpolatePoint(from, to, step / 12));
   await send('mouseReleased', to);
 }
 
-function interpolate(from: Point, to: Point, ratio: number): Point {
+function interpolatePoint(from: Point, to: Point, ratio: number): Point {
   return { x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio };
 }
 

@@ -24,7 +24,7 @@ export function findLayoutProblems(): string[] {
     );
   }
 
-  function describe(element: Element) {
+  function describeElement(element: Element) {
     const name = element.getAttribute('aria-label') ?? element.textContent?.trim().slice(0, 50);
     const testId = element.closest('[data-testid]')?.getAttribute('data-testid');
     return `"${name}" in ${testId ?? 'the page'}`;
@@ -101,11 +101,11 @@ export function findLayoutProblems(): string[] {
       const rects = getLineRects(node, index, index + word.length);
       lines.push(...rects.map((rect) => ({ rect, element, layer })));
       if (rects.some((rect) => isClipped(rect, element))) {
-        problems.add(`Clipped text: ${describe(element)}`);
+        problems.add(`Clipped text: ${describeElement(element)}`);
       }
       const isShortWord = /^\p{L}+$/u.test(word) && word.length <= MAX_UNBROKEN_WORD_LENGTH;
       if (isShortWord && rects.some((rect) => rect.top !== rects[0]?.top)) {
-        problems.add(`Word split across lines: "${word}" of ${describe(element)}`);
+        problems.add(`Word split across lines: "${word}" of ${describeElement(element)}`);
       }
     }
   }
@@ -114,7 +114,9 @@ export function findLayoutProblems(): string[] {
     for (const other of lines.slice(index + 1)) {
       const areNeighbours = line.layer === other.layer && line.element !== other.element;
       if (areNeighbours && isOverlapping(line.rect, other.rect)) {
-        problems.add(`Overlapping text: ${describe(line.element)} and ${describe(other.element)}`);
+        problems.add(
+          `Overlapping text: ${describeElement(line.element)} and ${describeElement(other.element)}`,
+        );
       }
     }
   });
@@ -123,15 +125,15 @@ export function findLayoutProblems(): string[] {
     const rect = control.getBoundingClientRect();
     if (Math.min(rect.width, rect.height) < MIN_TOUCH_SIZE - 0.5) {
       const size = `${Math.round(rect.width)} x ${Math.round(rect.height)}`;
-      problems.add(`Small touch target (${size}): ${describe(control)}`);
+      problems.add(`Small touch target (${size}): ${describeElement(control)}`);
     }
     if (isClipped(rect, control.parentElement!)) {
-      problems.add(`Clipped control: ${describe(control)}`);
+      problems.add(`Clipped control: ${describeElement(control)}`);
     }
   }
 
   for (const element of [...root.querySelectorAll('div[tabindex="0"]:not([role])')]) {
-    if (isExposed(element)) problems.add(`Control without a role: ${describe(element)}`);
+    if (isExposed(element)) problems.add(`Control without a role: ${describeElement(element)}`);
   }
 
   return [...problems];

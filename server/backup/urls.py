@@ -8,7 +8,7 @@ from backup.views.records import BlockViewSet, ChangeViewSet
 urlpatterns = [
     path("account", AccountViewSet.as_view({"delete": "destroy"})),
     path("backup/usage", AccountViewSet.as_view({"get": "get_usage"})),
-    path("backup/changes", ChangeViewSet.as_view({"get": "pull", "post": "push"})),
+    path("backup/changes", ChangeViewSet.as_view({"get": "pull_changes", "post": "push_changes"})),
     path("backup/blocks/<str:id>", BlockViewSet.as_view({"put": "update"})),
     path(
         "backup/media/<str:id>",

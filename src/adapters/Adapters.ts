@@ -1,17 +1,17 @@
 import type { ComponentType } from 'react';
 
+import type { AgendaAdapters } from './AgendaAdapters';
+import type { AudioAdapters } from './AudioAdapters';
+import type { BackupAdapters } from './BackupAdapters';
+import type { CameraAdapters } from './CameraAdapters';
 import type { DateTimePickerProps } from './DateTimePicker';
+import type { DrawingAdapters } from './DrawingAdapters';
 import type { FileStorage } from './FileStorage';
+import type { LibraryAdapters } from './LibraryAdapters';
+import type { NotesAdapters } from './NotesAdapters';
 import type { PagerProps } from './Pager';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlConnection } from './SqlConnection';
-import type { AudioAdapters } from './AudioAdapters';
-import type { CameraAdapters } from './CameraAdapters';
-import type { DrawingAdapters } from './DrawingAdapters';
-import type { NotesAdapters } from './NotesAdapters';
-import type { BackupAdapters } from './BackupAdapters';
-import type { LibraryAdapters } from './LibraryAdapters';
-import type { AgendaAdapters } from './AgendaAdapters';
 
 export type CoreAdapters = {
   openDatabase: () => Promise<SqlConnection>;

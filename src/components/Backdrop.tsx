@@ -3,13 +3,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { PortalVisibilityContext } from './Portal';
 
 /** The scrim behind a sheet or dialog. A tap on it, or Android's back button, calls `onClose`. */
 export function Backdrop({ onClose }: { onClose: () => void }): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   useBackHandler(onClose, useContext(PortalVisibilityContext));
 
   // This runs before a later sibling's autoFocus, so it closes only the keyboard of the layer below.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import { radius, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useAccent } from '../hooks/useAccent';
 import type { FolderColor } from '../types/records';
 import { Icon } from './Icon';
@@ -12,7 +12,7 @@ import { Text } from './Text';
 type BadgeProps = { label: string; icon?: IconName; color?: FolderColor; testID?: string };
 
 export function Badge({ label, icon, color, testID }: BadgeProps): ReactNode {
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const { accent, tint } = useAccent(color);
 
   return (

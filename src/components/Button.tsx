@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { IconName } from '../config/icons';
 import type { ColorName } from '../config/palettes';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -40,7 +40,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
-  const { colors, isHighContrast, isLargeText } = useTheme();
+  const { colors, isHighContrast, isLargeText } = useAppTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
   const hasRoomForIcon = !isLargeText || label.length <= MAX_LARGE_LABEL_LENGTH_WITH_ICON;
 

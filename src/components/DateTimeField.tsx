@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import { spacing } from '../config/tokens';
 import { useAdapters } from '../context/AdaptersContext';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useFormatters } from '../hooks/useFormatters';
 import { Field, getFieldBoxStyle } from './Field';
@@ -37,7 +37,7 @@ export function DateTimeField({
 }: DateTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colorScheme } = useTheme();
+  const { colorScheme } = useAppTheme();
   const { DateTimePicker } = useAdapters();
   const { language, formatDate, formatTime } = useFormatters();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);

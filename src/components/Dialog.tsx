@@ -6,7 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, radius, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import type { DialogOptions } from '../context/OverlayContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
@@ -20,7 +20,7 @@ type DialogProps = DialogOptions & { onClose: (actionId: string | null) => void 
 export function Dialog({ title, message, actions, cancelLabel, onClose }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useScreenReaderFocus();
   const cancelDialog = (): void => onClose(null);

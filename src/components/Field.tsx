@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 
 import type { Theme } from '../config/theme';
 import { CONTROL_HEIGHT, radius, spacing } from '../config/tokens';
+import { getTextMetrics } from '../config/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -48,6 +49,24 @@ export function getFieldBoxStyle({ colors }: Theme): ViewStyle {
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
+  };
+}
+
+export function getFieldInputStyle(theme: Theme): TextStyle {
+  // A line height on a single-line TextInput shifts its text off centre on iOS.
+  const { fontFamily, fontSize, letterSpacing } = getTextMetrics(theme, 'rowTitle', 'regular');
+  return {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: theme.colors.text,
+    fontFamily,
+    fontSize,
+    letterSpacing,
   };
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '../config/icons';
 import { spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,7 +25,7 @@ export function FloatingButton({
   testID,
 }: FloatingButtonProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const isLabelVisible = isExtended && !isLargeText;
 
   return (

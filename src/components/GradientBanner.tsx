@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import { radius, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Icon } from './Icon';
 
 type GradientBannerProps = { icon: IconName; testID?: string; children: ReactNode };
 
 export function GradientBanner({ icon, testID, children }: GradientBannerProps): ReactNode {
-  const { bannerGradient, isHighContrast, isLargeText } = useTheme();
+  const { bannerGradient, isHighContrast, isLargeText } = useAppTheme();
 
   return (
     <LinearGradient

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '../config/icons';
 import type { ColorName } from '../config/palettes';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 type IconProps = {
   name: IconName;
@@ -15,6 +15,6 @@ type IconProps = {
 
 /** A decorative glyph. The control that contains it carries the label. */
 export function Icon({ name, size = 22, color = 'text', tintColor }: IconProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return <Ionicons name={name} size={size} color={tintColor ?? colors[color]} aria-hidden />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '../config/icons';
 import type { ColorName } from '../config/palettes';
 import { MIN_TOUCH_SIZE } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -36,7 +36,7 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { background, foreground } = VARIANT_COLORS[isChecked ? 'filled' : variant];
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import { radius, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -37,7 +37,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { color, tint, icon: toneIcon } = TONES[tone];
   useAnnouncement(tone === 'danger' ? message : undefined);
 

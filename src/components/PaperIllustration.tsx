@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
 
 import type { IconName } from '../config/icons';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Icon } from './Icon';
 
 const VIEW_BOX_SIZE = 170;
@@ -12,7 +12,7 @@ const ICON_CIRCLE = { x: 138, y: 128, radius: 30 };
 
 /** Two sheets of ruled paper with an icon, for empty and status views. */
 export function PaperIllustration({ icon, size }: { icon: IconName; size: number }): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const scale = size / VIEW_BOX_SIZE;
   const iconSize = ICON_CIRCLE.radius * scale;
 

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { AppThemeContext, useTheme } from '../context/AppThemeContext';
+import { AppThemeContext, useAppTheme } from '../context/AppThemeContext';
 import { usePortalRegistry } from '../context/OverlayContext';
 
 /** False while the screen that owns the enclosing portal is not focused. */
@@ -22,7 +22,7 @@ export const PortalVisibilityContext = createContext(true);
 export function Portal({ children }: { children: ReactNode }): null {
   const id = useId();
   const { setLayer, removeLayer } = usePortalRegistry();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 type ProgressBarProps = {
   /** From 0 to 1. */
@@ -13,7 +13,7 @@ type ProgressBarProps = {
 };
 
 export function ProgressBar({ progress, label, isOnBanner, testID }: ProgressBarProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../config/icons';
 import type { ColorName } from '../config/palettes';
 import { spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import type { FolderColor } from '../types/records';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -53,7 +53,7 @@ export function RowContent({
   isDestructive = false,
   hasChevron = false,
 }: Omit<RowProps, 'onPress' | 'testID'> & { hasChevron?: boolean }): ReactNode {
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
 
   const tile = icon && <IconTile icon={icon} color={isDestructive ? 'red' : iconColor} />;
   const chevron = hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../config/tokens';
-import { estimateTextWidth, getTextStyle } from '../config/typography';
-import { useTheme } from '../context/AppThemeContext';
+import { estimateTextWidth, getTextMetrics } from '../config/typography';
+import { useAppTheme } from '../context/AppThemeContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -35,15 +35,15 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const navigation = useContext(NavigationContext);
   const rowWidth = useWindowDimensions().width - 2 * spacing.sm;
   const [actionsWidth, setActionsWidth] = useState(0);
 
   const leadingWidth = leading === 'none' ? 0 : MIN_TOUCH_SIZE;
   const sideWidth = Math.max(leadingWidth, actionsWidth);
-  const titleMetrics = getTextStyle(theme, 'rowTitle');
-  const subtitleMetrics = getTextStyle(theme, 'label');
+  const titleMetrics = getTextMetrics(theme, 'rowTitle');
+  const subtitleMetrics = getTextMetrics(theme, 'label');
   const isCentered =
     estimateTextWidth(title, titleMetrics) <= rowWidth - 2 * sideWidth &&
     (theme.isLargeText ||

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../config/tokens';
-import { estimateTextWidth, getTextStyle } from '../config/typography';
-import { useTheme } from '../context/AppThemeContext';
+import { estimateTextWidth, getTextMetrics } from '../config/typography';
+import { useAppTheme } from '../context/AppThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import type { Option, OptionValue } from '../types/option';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const metrics = getTextStyle(useTheme(), 'caption');
+  const metrics = getTextMetrics(useAppTheme(), 'caption');
   const availableWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * spacing.md;
   const segmentWidths = options.map(
     (option) => estimateTextWidth(option.label, metrics) + SEGMENT_PADDING,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '../config/icons';
 import { radius, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import type { FolderColor } from '../types/records';
 import { Icon } from './Icon';
@@ -32,7 +32,7 @@ export function SheetItem({
   testID,
 }: SheetItemProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
 
   return (
     <Touchable

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { StepButton } from './StepButton';
 
 type SliderProps = {
@@ -29,7 +29,7 @@ export function Slider({
   onChange,
   testID,
 }: SliderProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   // The native slider holds 32-bit floats, so it works in whole steps.
   const stepCount = Math.round((max - min) / step);
   const stepIndex = Math.round((value - min) / step);

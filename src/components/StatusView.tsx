@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { IconName } from '../config/icons';
 import { spacing } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { PaperIllustration } from './PaperIllustration';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ type StatusViewProps = {
 
 /** An illustrated empty, error or permission state that fills its parent. */
 export function StatusView({ icon, title, message, testID, children }: StatusViewProps): ReactNode {
-  const { fontScale, isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useAppTheme();
   const isIllustrated = useWindowDimensions().height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
 
   return (

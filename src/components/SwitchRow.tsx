@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radius } from '../config/tokens';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { playHaptic } from '../lib/haptics';
 import { Icon } from './Icon';
@@ -19,7 +19,7 @@ type SwitchRowProps = Pick<RowProps, 'title' | 'icon' | 'iconColor' | 'subtitle'
 export function SwitchRow({ value, onChange, testID, ...contentProps }: SwitchRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
 
   return (
     <Touchable

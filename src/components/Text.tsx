@@ -5,11 +5,11 @@ import type { ColorName } from '../config/palettes';
 import {
   getDefaultWeight,
   getItalicStyle,
-  getTextStyle,
+  getTextMetrics,
   type FontWeight,
   type TextVariant,
 } from '../config/typography';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 type TextProps = Omit<NativeTextProps, 'allowFontScaling'> & {
   variant?: TextVariant;
@@ -38,14 +38,14 @@ export function Text({
   children,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors, fontScale, hasWideSpacing } = useTheme();
+  const { colors, fontScale, hasWideSpacing } = useAppTheme();
   const inheritedFont = useContext(InheritedFontContext);
   const font: InheritedFont = {
     variant: variant ?? inheritedFont?.variant ?? 'body',
     weight: weight ?? (variant ? getDefaultWeight(variant) : inheritedFont?.weight) ?? 'regular',
     isItalic: isItalic ?? inheritedFont?.isItalic ?? false,
   };
-  const metrics = getTextStyle(
+  const metrics = getTextMetrics(
     { fontScale: Math.min(fontScale, maxScale), hasWideSpacing },
     font.variant,
     font.weight,

@@ -2,12 +2,10 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { CONTROL_HEIGHT, spacing } from '../config/tokens';
-import { getTextStyle } from '../config/typography';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { countCharacters } from '../utils/text';
-import { Field, getFieldBoxStyle } from './Field';
+import { Field, getFieldBoxStyle, getFieldInputStyle } from './Field';
 import { Text } from './Text';
 
 export type TextFieldProps = TextInputProps & {
@@ -31,7 +29,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, colorScheme, isLargeText } = useTheme();
+  const { colors, colorScheme, isLargeText } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const counter = maxCharacterCount !== undefined && (
     <CharacterCounter text={inputProps.value} max={maxCharacterCount} />
@@ -82,25 +80,11 @@ function CharacterCounter({ text, max }: { text: string; max: number }): ReactNo
 
 const useStyles = createThemedStyles((theme) => {
   const { colors } = theme;
-  // A line height on a single-line TextInput shifts its text off centre on iOS.
-  const { fontFamily, fontSize, letterSpacing } = getTextStyle(theme, 'rowTitle', 'regular');
 
   return {
     box: getFieldBoxStyle(theme),
     focusedBox: { borderColor: colors.primary, boxShadow: `0px 0px 0px 1px ${colors.primary}` },
     invalidBox: { borderColor: colors.danger, boxShadow: `0px 0px 0px 1px ${colors.danger}` },
-    input: {
-      flex: 1,
-      minWidth: 0,
-      minHeight: CONTROL_HEIGHT - 2,
-      paddingHorizontal: 0,
-      paddingVertical: spacing.sm,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
-      color: colors.text,
-      fontFamily,
-      fontSize,
-      letterSpacing,
-    },
+    input: getFieldInputStyle(theme),
   };
 });

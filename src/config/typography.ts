@@ -48,7 +48,7 @@ export function getDefaultWeight(variant: TextVariant): FontWeight {
   return TEXT_VARIANTS[variant].weight;
 }
 
-export function getTextStyle(
+export function getTextMetrics(
   { fontScale, hasWideSpacing }: Pick<Theme, 'fontScale' | 'hasWideSpacing'>,
   variant: TextVariant,
   weight: FontWeight = getDefaultWeight(variant),

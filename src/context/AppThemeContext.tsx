@@ -15,7 +15,7 @@ export const AppThemeContext = createContext<Theme>(
   }),
 );
 
-export function useTheme(): Theme {
+export function useAppTheme(): Theme {
   return useContext(AppThemeContext);
 }
 
@@ -23,7 +23,7 @@ type AccentProviderProps = { color: FolderColor | undefined; children: ReactNode
 
 /** Replaces the primary colour and its tint with those of a folder colour. */
 export function AccentProvider({ color, children }: AccentProviderProps): ReactNode {
-  const parentTheme = useTheme();
+  const parentTheme = useAppTheme();
   const theme = useMemo(
     () => (color ? createTheme({ ...parentTheme, accentColor: color }) : parentTheme),
     [parentTheme, color],
@@ -34,7 +34,7 @@ export function AccentProvider({ color, children }: AccentProviderProps): ReactN
 
 /** For screens that are dark in every appearance, such as the camera and the video player. */
 export function DarkThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const parentTheme = useTheme();
+  const parentTheme = useAppTheme();
   const theme = useMemo(() => createTheme({ ...parentTheme, colorScheme: 'dark' }), [parentTheme]);
 
   return <AppThemeContext value={theme}>{children}</AppThemeContext>;

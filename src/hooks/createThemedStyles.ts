@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Theme } from '../config/theme';
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 /** Returns a hook for the style sheet, which is built once for each theme. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -16,6 +16,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   }
 
   return function useStyles() {
-    return getStyles(useTheme());
+    return getStyles(useAppTheme());
   };
 }

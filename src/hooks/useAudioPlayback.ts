@@ -33,13 +33,13 @@ export function useAudioPlayback(uri: string | null, durationMs: number): AudioP
     setStatus('stopped');
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     stopPlayer();
     exclusivePlayback.release();
   }
 
   function handleEnd(reason: PlaybackEndReason): void {
-    pause();
+    pausePlayback();
     if (reason === 'finished') {
       setPositionMs(0);
     } else if (reason === 'failed') {
@@ -47,14 +47,14 @@ export function useAudioPlayback(uri: string | null, durationMs: number): AudioP
     }
   }
 
-  function seek(requestedMs: number): void {
+  function seekPlayback(requestedMs: number): void {
     const clampedMs = Math.min(Math.max(requestedMs, 0), durationMs);
     setPositionMs(clampedMs);
     playbackRef.current?.seek(clampedMs);
   }
 
   function playFrom(startMs: number): void {
-    seek(startMs);
+    seekPlayback(startMs);
     if (uri === null || playbackRef.current) {
       return;
     }
@@ -80,8 +80,8 @@ export function useAudioPlayback(uri: string | null, durationMs: number): AudioP
     positionMs: Math.min(positionMs, durationMs),
     rate,
     playFrom,
-    pause,
-    seek,
+    pause: pausePlayback,
+    seek: seekPlayback,
     selectNextRate,
   };
 }

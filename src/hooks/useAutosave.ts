@@ -85,7 +85,7 @@ export function useAutosave({ params, editable, flushInput }: AutosaveOptions): 
     maxWait: DRAFT_INTERVAL_MS,
   });
 
-  function update(getContent: ContentGetter): void {
+  function updateContent(getContent: ContentGetter): void {
     unsavedContent.current = getContent;
     // A failure stays visible until a save succeeds.
     setState((current) =>
@@ -117,5 +117,5 @@ export function useAutosave({ params, editable, flushInput }: AutosaveOptions): 
   const saveOnUnmount = useEffectEvent(saveNow);
   useEffect(() => () => saveOnUnmount(), []);
 
-  return { state, update, saveNow };
+  return { state, update: updateContent, saveNow };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 type KeepInViewOptions = { axis: 'x' | 'y'; start: number; length: number; viewportLength: number };
 
@@ -16,7 +16,7 @@ export function useKeepInView({
   length,
   viewportLength,
 }: KeepInViewOptions): ScrollProps {
-  const { isReducedMotion } = useTheme();
+  const { isReducedMotion } = useAppTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
 

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { LayoutRectangle } from 'react-native';
 
-import { useTheme } from '../context/AppThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import type { Sentence } from '../utils/speech/sentences';
 
 // Text that scrolls into view lands this far down the viewport, below some of what came before.
@@ -22,7 +22,7 @@ export function useReaderScroll(
   sentenceIndex: number | null,
   zoom: number,
 ): ReaderScroll {
-  const animated = !useTheme().isReducedMotion;
+  const animated = !useAppTheme().isReducedMotion;
   const isFollowing = useRef(true);
   const zoomAnchor = useRef<Parameters<FlashListRef<Sentence>['scrollToIndex']>[0]>(null);
 

@@ -42,7 +42,7 @@ export function useRecordingStart(target: BlockTarget): RecordingStart {
     }
   }
 
-  function retry(): void {
+  function retryStart(): void {
     setFailure(null);
     void attemptStart().then(setFailure);
   }
@@ -58,10 +58,10 @@ export function useRecordingStart(target: BlockTarget): RecordingStart {
     // It only checks: Android's permission prompt itself backgrounds and foregrounds the app.
     async onForeground() {
       if (failure === 'permissionDenied' && (await audioRecorder.hasPermission())) {
-        retry();
+        retryStart();
       }
     },
   });
 
-  return { failure, retry };
+  return { failure, retry: retryStart };
 }

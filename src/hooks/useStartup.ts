@@ -20,7 +20,7 @@ export function useStartup(adapters: Adapters): Startup {
   useEffect(() => {
     let stopListeners: (() => void) | undefined;
 
-    async function start(): Promise<void> {
+    async function startApp(): Promise<void> {
       try {
         const created = await createStore(await openNotebook(adapters));
         stopListeners = created.stopListeners;
@@ -28,16 +28,16 @@ export function useStartup(adapters: Adapters): Startup {
         setStartup({ status: 'ready', store: created.store });
       } catch (error) {
         reportError(error);
-        setStartup({ status: 'failed', retry });
+        setStartup({ status: 'failed', retry: retryStartup });
       }
     }
 
-    function retry(): void {
+    function retryStartup(): void {
       setStartup({ status: 'loading' });
-      void start();
+      void startApp();
     }
 
-    void start();
+    void startApp();
     return () => stopListeners?.();
   }, [adapters]);
 

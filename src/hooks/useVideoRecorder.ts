@@ -57,7 +57,7 @@ export function useVideoRecorder(destination: CaptureDestination): VideoRecorder
     }
   }
 
-  async function record(camera: CameraHandle): Promise<void> {
+  async function recordVideo(camera: CameraHandle): Promise<void> {
     stopCauseRef.current = null;
     const recording = await dispatch(
       runCaptureStep((context) => beginVideoRecording(context, destination)),
@@ -101,5 +101,5 @@ export function useVideoRecorder(destination: CaptureDestination): VideoRecorder
     }
   }, [state.status, leaveAction, navigation]);
 
-  return { state, record, stop: () => stopRecording('request') };
+  return { state, record: recordVideo, stop: () => stopRecording('request') };
 }

@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { RecordingBar } from '../components/audio/RecordingBar';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { FoldersScreen } from '../screens/folders/FoldersScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from '../types/routes';
 import { MainTabBar } from './MainTabBar';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

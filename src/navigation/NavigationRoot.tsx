@@ -6,11 +6,11 @@ import { AudioNotices } from '../components/audio/AudioNotices';
 import { BackupNotices } from '../components/backup/BackupNotices';
 import { CaptureNotices } from '../components/camera/CaptureNotices';
 import { OverlayProvider } from '../components/OverlayProvider';
-import { useTheme } from '../context/AppThemeContext';
-import { RootStack } from './RootStack';
+import { useAppTheme } from '../context/AppThemeContext';
+import { RootNavigator } from './RootNavigator';
 
 export function NavigationRoot(): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = useAppTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     const { background, border, primary, surface, text } = colors;
@@ -23,7 +23,7 @@ export function NavigationRoot(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <OverlayProvider>
-        <RootStack />
+        <RootNavigator />
         <ReminderTapHandler />
         <AudioNotices />
         <BackupNotices />

@@ -4,17 +4,17 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { reportError } from '../lib/sentry';
 import type { ServiceContext } from '../services/ServiceContext';
 import { appBackgrounded } from './lifecycle';
+import { addAudioSessionListeners } from './listeners/audioSession';
+import { addBackupListeners } from './listeners/backup';
+import { addCaptureRecoveryListeners } from './listeners/captureRecovery';
+import { addLibraryListeners } from './listeners/library';
 import { addMaintenanceListeners } from './listeners/maintenance';
+import { addRecordingListeners } from './listeners/recording';
+import { addReminderListeners } from './listeners/reminders';
+import { addTeacherPinListeners } from './listeners/teacherPin';
 import { notebookApi } from './notebookApi';
 import { createRootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
-import { addAudioSessionListeners } from './listeners/audioSession';
-import { addRecordingListeners } from './listeners/recording';
-import { addTeacherPinListeners } from './listeners/teacherPin';
-import { addCaptureRecoveryListeners } from './listeners/captureRecovery';
-import { addBackupListeners } from './listeners/backup';
-import { addLibraryListeners } from './listeners/library';
-import { addReminderListeners } from './listeners/reminders';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

@@ -1,8 +1,8 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
+import type { Session } from '../db/database';
 import { reportError } from '../lib/sentry';
 import type { ServiceContext } from '../services/ServiceContext';
-import type { Session } from '../db/database';
 import type { EndpointError } from '../types/errors';
 import { getErrorCode } from '../utils/errors';
 

@@ -1,12 +1,12 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
+import { backupSlice } from './backupSlice';
 import { notebookApi } from './notebookApi';
 import { createPersistedReducer } from './persistence';
+import { playbackSlice } from './playbackSlice';
+import { recordingSlice } from './recordingSlice';
 import { settingsSlice } from './settingsSlice';
 import { teacherModeSlice } from './teacherModeSlice';
-import { recordingSlice } from './recordingSlice';
-import { playbackSlice } from './playbackSlice';
-import { backupSlice } from './backupSlice';
 import { uploadQueueSlice } from './uploadQueueSlice';
 
 // A persisted reducer holds its writer in a closure, so each store needs its own.

@@ -62,7 +62,7 @@ export async function startRealServer(): Promise<RunningServer> {
   const python = (await run('poetry', ['env', 'info', '--executable'], options)).stdout.trim();
   const processes: ChildProcess[] = [];
 
-  async function stop() {
+  async function stopServer() {
     const runningProcesses = processes.filter(({ exitCode }) => exitCode === null);
     runningProcesses.forEach((child) => child.kill('SIGKILL'));
     await Promise.all(runningProcesses.map((child) => once(child, 'exit')));
@@ -89,9 +89,9 @@ export async function startRealServer(): Promise<RunningServer> {
       'GET /health',
       async () => (await fetch(`${apiUrl}/health`).catch(() => null))?.ok,
     );
-    return { apiUrl, readCode: inbox.readCode, stop };
+    return { apiUrl, readCode: inbox.readCode, stop: stopServer };
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

@@ -1,13 +1,13 @@
 import type { Adapters } from '../../src/adapters/Adapters';
-import { createFakeCoreAdapters } from './createFakeCoreAdapters';
-import { FakeSqlite } from './FakeSqlite';
-import { createFakeAudioAdapters } from './createFakeAudioAdapters';
-import { createFakeCameraAdapters } from './createFakeCameraAdapters';
-import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
-import { createFakeNotesAdapters } from './createFakeNotesAdapters';
-import { createFakeBackupAdapters } from './createFakeBackupAdapters';
-import { createFakeLibraryAdapters } from './createFakeLibraryAdapters';
 import { createFakeAgendaAdapters } from './createFakeAgendaAdapters';
+import { createFakeAudioAdapters } from './createFakeAudioAdapters';
+import { createFakeBackupAdapters } from './createFakeBackupAdapters';
+import { createFakeCameraAdapters } from './createFakeCameraAdapters';
+import { createFakeCoreAdapters } from './createFakeCoreAdapters';
+import { createFakeDrawingAdapters } from './createFakeDrawingAdapters';
+import { createFakeLibraryAdapters } from './createFakeLibraryAdapters';
+import { createFakeNotesAdapters } from './createFakeNotesAdapters';
+import { FakeSqlite } from './FakeSqlite';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 

@@ -49,7 +49,7 @@ class Batch:
         )
         self.stored_file_ids = set(stored_files.values_list("file_id", flat=True))
 
-    def apply(self, write: Write) -> Outcome:
+    def apply_write(self, write: Write) -> Outcome:
         record = write.record
         current = self.current_records.get(record.record_id)
         if current is not None:
@@ -133,7 +133,7 @@ def write_records(session: DeviceSession, writes: list[Write], cursor: str = "")
     is_up_to_date = resolve_cursor(notebook.pk, cursor) == notebook.last_revision
 
     batch = Batch(notebook, writes)
-    outcomes = [batch.apply(write) for write in writes]
+    outcomes = [batch.apply_write(write) for write in writes]
     batch.attach_current_records()
     if batch.accepted_records:
         batch.save()

@@ -29,7 +29,7 @@ class ChangeViewSet(ViewSet):
         parameters=[OpenApiParameter("since", description="A cursor. Empty for the first page.")],
         responses={200: ChangePageSerializer} | describe_errors(401, 409),
     )
-    def pull(self, request: Request) -> Response:
+    def pull_changes(self, request: Request) -> Response:
         """Return a page of the records written after the cursor, in revision order."""
         user_id = get_request_session(request).user_id
         page = read_changes(user_id, request.query_params.get("since", ""))
@@ -44,7 +44,7 @@ class ChangeViewSet(ViewSet):
         request=BatchSerializer,
         responses={200: BatchResultSerializer} | describe_errors(*BODY_ERROR_STATUSES, 401, 409),
     )
-    def push(self, request: Request) -> Response:
+    def push_changes(self, request: Request) -> Response:
         """Write up to 500 records of any type. Each is accepted or refused on its own."""
         serializer = BatchSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)

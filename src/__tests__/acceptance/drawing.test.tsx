@@ -2,10 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { openTestClass, pressWhenEnabled, takePhoto } from '../../../test/cameraSteps';
 import { readDrawings } from '../../../test/drawingFactories';
-import { drag, saveDrawing, tap, writeOverFirstBlock } from '../../../test/drawingSteps';
+import {
+  dragOnCanvas,
+  saveDrawing,
+  tapCanvas,
+  writeOverFirstBlock,
+} from '../../../test/drawingSteps';
+import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { createSolidImage, readPixel } from '../../../test/imageFixtures';
 import { pressTestId } from '../../../test/notebookNavigation';
-import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 
 const RED_INK = [229, 56, 59];
 const approximate = (channels: number[]) => channels.map((channel) => expect.closeTo(channel, -1));
@@ -22,7 +27,7 @@ it('acceptance check 4: writing over a photo adds a drawing with that background
   await screen.findByTestId('class-block-photo');
 
   await writeOverFirstBlock();
-  drag([60, 240], [300, 240]);
+  dragOnCanvas([60, 240], [300, 240]);
   await saveDrawing();
 
   expect(await screen.findByTestId('class-block-drawing')).toBeOnTheScreen();
@@ -67,7 +72,7 @@ it.each([
     await screen.findByTestId('class-block-photo');
 
     await writeOverFirstBlock();
-    tap([60, 60]);
+    tapCanvas([60, 60]);
     await saveDrawing();
 
     const { png } = (await readDrawings(context, target))[0]!;

@@ -1,5 +1,5 @@
 import { combineFontScales } from '../../config/theme';
-import { getTextStyle } from '../../config/typography';
+import { getTextMetrics } from '../../config/typography';
 
 it.each([
   [1, 1, 1],
@@ -11,18 +11,18 @@ it.each([
 });
 
 it('doubles note text and its line height at 200%', () => {
-  expect(getTextStyle({ fontScale: 2, hasWideSpacing: false }, 'note')).toMatchObject({
+  expect(getTextMetrics({ fontScale: 2, hasWideSpacing: false }, 'note')).toMatchObject({
     fontSize: 36,
     lineHeight: 54,
   });
 });
 
 it('keeps a title larger than note text at 200%', () => {
-  expect(getTextStyle({ fontScale: 2, hasWideSpacing: false }, 'title').fontSize).toBe(37.2);
+  expect(getTextMetrics({ fontScale: 2, hasWideSpacing: false }, 'title').fontSize).toBe(37.2);
 });
 
 it('widens lines and letters with wide spacing', () => {
-  expect(getTextStyle({ fontScale: 1, hasWideSpacing: true }, 'note')).toMatchObject({
+  expect(getTextMetrics({ fontScale: 1, hasWideSpacing: true }, 'note')).toMatchObject({
     lineHeight: 32,
     letterSpacing: 1.08,
   });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBoardPhotoBlock, createTestDrawingContent } from '../../../test/drawingFactories';
 import {
-  drag,
+  dragOnCanvas,
   emitPointer,
   emitStylusPressure,
   layOutCanvas,
-  tap,
+  tapCanvas,
   writeOverFirstBlock,
 } from '../../../test/drawingSteps';
-import { createBoardPhotoBlock, createTestDrawingContent } from '../../../test/drawingFactories';
 import { createTestBlock } from '../../../test/factories';
 import { createJpeg, readPixel } from '../../../test/imageFixtures';
 import { pressTestId } from '../../../test/notebookNavigation';
@@ -33,7 +33,7 @@ describe('tools', () => {
   it('makes a dot for a tap', async () => {
     const { saveAndRead } = await renderNewDrawing();
 
-    tap([180, 240]);
+    tapCanvas([180, 240]);
 
     const { png } = await saveAndRead();
     expect(await readPixel(png, 0.5, 0.5)).toEqual(BLACK_INK);
@@ -45,9 +45,9 @@ describe('tools', () => {
 
     await pressTestId('drawing-color-green');
     await pressTestId('drawing-width-thick');
-    drag([60, 120], [300, 120]);
+    dragOnCanvas([60, 120], [300, 120]);
     await pressTestId('drawing-width-thin');
-    drag([60, 360], [300, 360]);
+    dragOnCanvas([60, 360], [300, 360]);
 
     const { png } = await saveAndRead();
     expect(await readPixel(png, 0.5, 0.255)).toEqual([22, 163, 74]);
@@ -58,7 +58,7 @@ describe('tools', () => {
     const { saveAndRead } = await renderNewDrawing();
 
     await pressTestId('drawing-tool-highlighter');
-    drag([60, 240], [300, 240]);
+    dragOnCanvas([60, 240], [300, 240]);
 
     expect(await readPixel((await saveAndRead()).png, 0.5, 0.5)).toEqual([255, 237, 184]);
   });
@@ -66,11 +66,11 @@ describe('tools', () => {
   it('erases ink and leaves the photo under it', async () => {
     const { saveAndRead } = await renderSection(createBoardPhotoBlock);
     await writeOverFirstBlock();
-    drag([60, 120], [300, 120]);
-    drag([60, 360], [300, 360]);
+    dragOnCanvas([60, 120], [300, 120]);
+    dragOnCanvas([60, 360], [300, 360]);
 
     await pressTestId('drawing-tool-eraser');
-    drag([180, 60], [180, 180]);
+    dragOnCanvas([180, 60], [180, 180]);
 
     const { png, strokes } = await saveAndRead();
     expect(strokes).toHaveLength(1);
@@ -79,10 +79,10 @@ describe('tools', () => {
 
   it('undoes one eraser drag in one step, and redoes it', async () => {
     await renderNewDrawing();
-    drag([60, 120], [300, 120]);
-    drag([60, 360], [300, 360]);
+    dragOnCanvas([60, 120], [300, 120]);
+    dragOnCanvas([60, 360], [300, 360]);
     await pressTestId('drawing-tool-eraser');
-    drag([180, 60], [180, 420]);
+    dragOnCanvas([180, 60], [180, 420]);
 
     await pressTestId('drawing-undo');
     expectStrokeCount(2);
@@ -125,7 +125,7 @@ describe('zoom', () => {
     emitPointer('move', [110, 120], { id: 1 });
     emitPointer('up', [70, 120]);
     emitPointer('up', [110, 120], { id: 1 });
-    tap([150, 120]);
+    tapCanvas([150, 120]);
 
     expect((await saveAndRead()).strokes.map(({ points }) => points)).toEqual([[[400, 400, 0.5]]]);
   });
@@ -135,17 +135,17 @@ describe('zoom', () => {
 
     await pressTestId('drawing-zoom-in');
     await pressTestId('drawing-pan-right');
-    tap([180, 240]);
+    tapCanvas([180, 240]);
 
     expect((await saveAndRead()).strokes[0]?.points).toEqual([[840, 800, 0.5]]);
   });
 
   it('keeps page coordinates after a rotation', async () => {
     const { saveAndRead } = await renderNewDrawing();
-    tap([90, 120]);
+    tapCanvas([90, 120]);
 
     await layOutCanvas({ width: 700, height: 296 });
-    tap([305, 60]);
+    tapCanvas([305, 60]);
 
     const [portrait, landscape] = (await saveAndRead()).strokes;
     expect(landscape?.points).toEqual(portrait?.points);
@@ -186,12 +186,12 @@ describe('stylus', () => {
 
   it('ignores fingers after a stylus, until the student allows them', async () => {
     await renderNewDrawing();
-    drag([60, 120], [300, 120], stylus);
+    dragOnCanvas([60, 120], [300, 120], stylus);
 
-    drag([60, 240], [300, 240]);
+    dragOnCanvas([60, 240], [300, 240]);
     expectStrokeCount(1);
     await pressTestId('drawing-allow-fingers');
-    drag([60, 240], [300, 240]);
+    dragOnCanvas([60, 240], [300, 240]);
     expectStrokeCount(2);
   });
 
@@ -209,9 +209,9 @@ describe('stylus', () => {
     const { saveAndRead } = await renderNewDrawing();
 
     emitStylusPressure(1);
-    drag([60, 120], [300, 120], stylus);
+    dragOnCanvas([60, 120], [300, 120], stylus);
     emitStylusPressure(0.1);
-    drag([60, 360], [300, 360], stylus);
+    dragOnCanvas([60, 360], [300, 360], stylus);
 
     const { png } = await saveAndRead();
     expect(await readPixel(png, 0.5, 0.254)).toEqual(BLACK_INK);
@@ -245,7 +245,7 @@ describe('a full page', () => {
     expect(paintSpy.mock.calls.map(([, strokes]) => strokes.length)).toEqual([1]);
 
     await pressTestId('drawing-tool-eraser');
-    tap([180, 240]);
+    tapCanvas([180, 240]);
     expect(paintSpy.mock.lastCall?.[1].length).toBeLessThan(250);
     await pressTestId('drawing-undo');
     expect((await saveAndRead()).strokes).toHaveLength(5001);
@@ -254,7 +254,7 @@ describe('a full page', () => {
   it('refuses a stroke past the point limit, and says why', async () => {
     await openScribbles(400, 1000);
 
-    tap([180, 240]);
+    tapCanvas([180, 240]);
 
     expect(await screen.findByText(/This page is full/)).toBeOnTheScreen();
     expectStrokeCount(400);

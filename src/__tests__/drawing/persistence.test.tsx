@@ -7,10 +7,10 @@ import {
   readDrawings,
 } from '../../../test/drawingFactories';
 import {
-  drag,
+  dragOnCanvas,
   layOutCanvas,
   saveDrawing,
-  tap,
+  tapCanvas,
   waitForEditorToClose,
   writeOverFirstBlock,
 } from '../../../test/drawingSteps';
@@ -52,7 +52,7 @@ describe('saving', () => {
     const { adapters, saveAndRead } = await renderSection(seedDrawing({ caption: 'A cell' }));
 
     await editDrawing();
-    tap([180, 240]);
+    tapCanvas([180, 240]);
 
     const { strokes, content } = await saveAndRead();
     expect(strokes).toEqual([DOT, expect.objectContaining({ points: [[600, 800, 0.5]] })]);
@@ -73,7 +73,7 @@ describe('saving', () => {
 
   it('stays open with the drawing when the disk is full, and saves on a second try', async () => {
     const { adapters, saveAndRead } = await renderNewDrawing();
-    tap([180, 240]);
+    tapCanvas([180, 240]);
     adapters.fileStorage.isDiskFull = true;
 
     await fireEventAsync.press(screen.getByTestId('drawing-save'));
@@ -87,7 +87,7 @@ describe('saving', () => {
 describe('leaving with changes', () => {
   async function drawAndClose() {
     const app = await renderNewDrawing();
-    tap([180, 240]);
+    tapCanvas([180, 240]);
     await waitForDraftCount(app.context, 1);
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
     await screen.findByText('Save this drawing?');
@@ -99,7 +99,7 @@ describe('leaving with changes', () => {
 
     await fireEventAsync.press(screen.getByTestId('dialog-cancel'));
     await waitFor(() => expect(screen.queryByText('Save this drawing?')).toBeNull());
-    tap([90, 120]);
+    tapCanvas([90, 120]);
 
     expect((await saveAndRead()).strokes).toHaveLength(2);
   });
@@ -122,9 +122,9 @@ describe('drafts', () => {
   it('offers the ink, the photo and half-typed text after a kill', async () => {
     const { context, relaunch, saveAndRead } = await renderSection(createBoardPhotoBlock);
     await writeOverFirstBlock();
-    drag([60, 120], [300, 120]);
+    dragOnCanvas([60, 120], [300, 120]);
     await pressTestId('drawing-tool-text');
-    tap([90, 360]);
+    tapCanvas([90, 360]);
     fireEvent.changeText(screen.getByLabelText('Your text'), 'The answer is');
     await emitAppState('background');
     await waitFor(async () =>
@@ -146,7 +146,7 @@ describe('drafts', () => {
 
   it('removes the draft when undo restores the saved drawing', async () => {
     const { context } = await renderNewDrawing();
-    tap([180, 240]);
+    tapCanvas([180, 240]);
     await waitForDraftCount(context, 1);
 
     await pressTestId('drawing-undo');
@@ -159,14 +159,14 @@ describe('write over', () => {
   it('keeps its photo after the photo block is deleted permanently', async () => {
     const { context, seeded: photo, saveAndRead } = await renderSection(createBoardPhotoBlock);
     await writeOverFirstBlock();
-    tap([90, 120]);
+    tapCanvas([90, 120]);
     await saveDrawing();
 
     const reference = { type: 'block', id: photo.id } as const;
     await deleteRecord(context, { ...reference, actor: STUDENT_ACTOR });
     await purgeRecords(context, { references: [reference], actor: STUDENT_ACTOR });
     await editDrawing();
-    tap([270, 360]);
+    tapCanvas([270, 360]);
 
     const { png } = await saveAndRead();
     expect(await readPixel(png, 0.5, 0.5)).toEqual(
@@ -186,9 +186,9 @@ describe('write over', () => {
   it("gives a teacher a copy, whose eraser cannot remove the student's ink", async () => {
     const { context, target, feedbackTarget, seeded: original } = await startMarking();
 
-    tap([270, 360]);
+    tapCanvas([270, 360]);
     await pressTestId('drawing-tool-eraser');
-    tap([90, 120]);
+    tapCanvas([90, 120]);
     await saveDrawing();
 
     const [copy] = await readDrawings(context, feedbackTarget);
@@ -199,7 +199,7 @@ describe('write over', () => {
 
   it("saves and closes a teacher's drawing when backgrounding ends teacher mode", async () => {
     const { context, feedbackTarget } = await startMarking();
-    tap([270, 360]);
+    tapCanvas([270, 360]);
 
     await emitAppState('background');
     await waitForEditorToClose();
@@ -243,7 +243,7 @@ describe('a drawing that cannot be loaded', () => {
   it('does not open without its photo', async () => {
     const { adapters } = await renderSection(createBoardPhotoBlock);
     await writeOverFirstBlock();
-    tap([90, 120]);
+    tapCanvas([90, 120]);
     await saveDrawing();
     const { files } = adapters.fileStorage;
     files.delete([...files.keys()].find((path) => /^[^.]+\.jpg$/.test(path))!);

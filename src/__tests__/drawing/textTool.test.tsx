@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createBoardPhotoBlock } from '../../../test/drawingFactories';
-import { drag, tap, typeTextAt, writeOverFirstBlock } from '../../../test/drawingSteps';
+import {
+  dragOnCanvas,
+  tapCanvas,
+  typeTextAt,
+  writeOverFirstBlock,
+} from '../../../test/drawingSteps';
 import { readPixel } from '../../../test/imageFixtures';
 import { pressTestId } from '../../../test/notebookNavigation';
 import { renderNewDrawing, renderSection } from '../../../test/renderDrawingEditor';
@@ -44,7 +49,7 @@ it('saves the text that is still being typed', async () => {
   const { saveAndRead } = await renderNewDrawing();
   await pressTestId('drawing-tool-text');
 
-  tap([90, 120]);
+  tapCanvas([90, 120]);
   fireEvent.changeText(screen.getByLabelText('Your text'), 'Half a thought ');
 
   expect((await saveAndRead()).content.plain).toBe('Half a thought');
@@ -53,7 +58,7 @@ it('saves the text that is still being typed', async () => {
 it('edits the selected text on a tap, as one undo step', async () => {
   const { saveAndRead } = await renderWithText();
 
-  tap([100, 120]);
+  tapCanvas([100, 120]);
   fireEvent.changeText(screen.getByDisplayValue('Answer'), 'Answer 1');
   fireEvent.changeText(screen.getByDisplayValue('Answer 1'), 'Answer 12');
   pressButton('Done');
@@ -65,7 +70,7 @@ it('edits the selected text on a tap, as one undo step', async () => {
 it('moves a box with a drag', async () => {
   const { saveAndRead } = await renderWithText();
 
-  drag([100, 120], [130, 270]);
+  dragOnCanvas([100, 120], [130, 270]);
 
   const [box] = (await saveAndRead()).textBoxes;
   expect(box).toMatchObject({ x: expect.closeTo(386, 0), y: expect.closeTo(866, 0) });
@@ -74,7 +79,7 @@ it('moves a box with a drag', async () => {
 it('resizes a box with its handle', async () => {
   const { saveAndRead } = await renderWithText();
 
-  drag([155, 140], [215, 160]);
+  dragOnCanvas([155, 140], [215, 160]);
 
   expect((await saveAndRead()).textBoxes[0]?.fontSize).toBeGreaterThan(85);
 });
@@ -120,7 +125,7 @@ it('keeps text when the eraser passes over it', async () => {
   pressButton('Done');
 
   await pressTestId('drawing-tool-eraser');
-  drag([60, 120], [200, 120]);
+  dragOnCanvas([60, 120], [200, 120]);
 
   expect((await saveAndRead()).content.plain).toBe('Answer');
 });

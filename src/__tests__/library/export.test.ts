@@ -37,7 +37,7 @@ beforeEach(async () => {
   scope = { type: 'class', classId: classEntry.id };
 });
 
-function share(overrides: Partial<PdfRequest> = {}) {
+function shareTestPdf(overrides: Partial<PdfRequest> = {}) {
   const { signal } = new AbortController();
   const options = { language: 'en', isLargePrint: false } as const;
   return sharePdf(context, { ...options, scope, signal, onProgress: () => {}, ...overrides });
@@ -67,7 +67,7 @@ describe('the document', () => {
   it('has a heading with the folder, class and date', async () => {
     await createTestNote(context, target);
 
-    await share({ language: 'es' });
+    await shareTestPdf({ language: 'es' });
 
     expect(findTexts('folder')).toEqual(['Maths']);
     expect(findTexts('h1')).toEqual(['Clase 3 · Fractions']);
@@ -89,7 +89,7 @@ describe('the document', () => {
     const grid = { ...createMarkedGrid([['<b>&']], [{ carry: '<' }]), caption: TYPED_TEXT };
     await createTestBlock(context, { classId, section: 'general' }, grid);
 
-    await share({ scope: { type: 'class', classId } });
+    await shareTestPdf({ scope: { type: 'class', classId } });
 
     for (const name of ['folder', 'h1', 'note', 'caption', 'feedback-label']) {
       expect(findTexts(name)).toEqual([expect.stringContaining(TYPED_TEXT)]);
@@ -101,7 +101,7 @@ describe('the document', () => {
     const html = '<script>alert(1)</script><img src="https://example.com/a.png"><b>Safe</b>';
     await createTestBlock(context, target, { kind: 'text', html, plain: 'Safe' });
 
-    await share();
+    await shareTestPdf();
 
     expect([...findElements('script'), ...findElements('img')]).toEqual([]);
     expect(findTexts('b')).toEqual(['Safe']);
@@ -111,7 +111,7 @@ describe('the document', () => {
     await createTestNote(context, target, 'My answer');
     await createTestNote(context, { ...target, section: 'teacher' }, 'Well done');
 
-    await share();
+    await shareTestPdf();
 
     expect(findTexts('feedback')).toEqual([
       expect.stringMatching(/^Teacher feedback · .*Well done$/),
@@ -122,7 +122,7 @@ describe('the document', () => {
     await createTestRecording(context, target);
     await createTestBlock(context, target, await createVideoContent(context));
 
-    await share();
+    await shareTestPdf();
 
     expect(findTexts('placeholder')).toEqual(['Audio · 1:40', 'Video · 1:15']);
   });
@@ -142,7 +142,7 @@ describe('the document', () => {
     };
     await createTestBlock(context, target, createMarkedGrid(cells, [mark]));
 
-    await share();
+    await shareTestPdf();
 
     expect(findTexts('cell')).toEqual(['', '17', '', '', '', '']);
     for (const name of ['carry', 'strike', 'bottom-line', 'left-line']) {
@@ -154,7 +154,7 @@ describe('the document', () => {
     const grid = createMarkedGrid(createBlankCells(2, 30), [{ row: 1, col: 29, carry: '1' }]);
     await createTestBlock(context, target, grid);
 
-    await share({ isLargePrint: true });
+    await shareTestPdf({ isLargePrint: true });
 
     expect(findTexts('detail').slice(1)).toEqual([
       'Columns 1 to 15 of 30',
@@ -177,7 +177,7 @@ describe('the scope', () => {
     await createTestNote(context, { ...target, classId: deletedClass.id });
     await deleteTestRecord(context, 'classEntry', deletedClass.id);
 
-    await share({ scope: { type: 'folder', folderId } });
+    await shareTestPdf({ scope: { type: 'folder', folderId } });
 
     expect(findTexts('note')).toEqual(['First', 'Second', 'Third', 'Fourth']);
     expect(findTexts('section-name')).toEqual(['Homework', 'Summaries', 'Homework']);
@@ -195,7 +195,7 @@ describe('the scope', () => {
     const { id: classId } = await createTestClass(context, { folderId: folder.id, number: 3 });
     await createTestNote(context, { classId, section: 'general' });
 
-    await share({ scope: { type: 'class', classId } });
+    await shareTestPdf({ scope: { type: 'class', classId } });
 
     expect(getSharedFile().fileName).toBe(expectedFileName);
   });
@@ -223,7 +223,7 @@ describe('images', () => {
     context.adapters.fileStorage.files.delete(localPath);
     await markRemote(fileId);
 
-    await share();
+    await shareTestPdf();
 
     expect(findElements('img')[0]?.attribs.src).toMatch(/^data:image\/jpeg;base64,\/9j\//);
   });
@@ -233,7 +233,7 @@ describe('images', () => {
     context.adapters.fileStorage.files.clear();
 
     const summary = await summarizeExport(context, { scope, language: 'en' });
-    await share();
+    await shareTestPdf();
 
     expect(summary.missingImageCount).toBe(1);
     expect(findTexts('placeholder')).toEqual(['Photo · Picture not available']);
@@ -243,7 +243,7 @@ describe('images', () => {
     context.adapters.fileStorage.files.set((await createPhoto()).localPath, Uint8Array.of(1, 2));
     await createPhoto();
 
-    expect(await share()).toEqual({ outcome: 'shared', missingImageCount: 1 });
+    expect(await shareTestPdf()).toEqual({ outcome: 'shared', missingImageCount: 1 });
     expect(findElements('img')).toHaveLength(1);
   });
 
@@ -251,7 +251,7 @@ describe('images', () => {
     await createPhoto();
     jest.spyOn(context.adapters.imageProcessor, 'render').mockRejectedValue(new Error('ENOSPC'));
 
-    await expect(share()).rejects.toThrow('ENOSPC');
+    await expect(shareTestPdf()).rejects.toThrow('ENOSPC');
   });
 
   it('does not share a file that is not downloaded yet', async () => {

@@ -11,7 +11,7 @@ beforeEach(async () => {
   classId = (await createTestClass(context)).id;
 });
 
-function share({
+function shareTestPdf({
   signal = new AbortController().signal,
   onProgress = () => {},
 }: Partial<PdfRequest> = {}) {
@@ -29,14 +29,14 @@ async function createPhotos(count: number) {
 it('refuses 81 images before it decodes one', async () => {
   const render = await createPhotos(81);
 
-  expect(await share()).toEqual({ outcome: 'tooLarge' });
+  expect(await shareTestPdf()).toEqual({ outcome: 'tooLarge' });
   expect(render).not.toHaveBeenCalled();
 });
 
 it('lowers the resolution of 80 images', async () => {
   const render = await createPhotos(80);
 
-  expect(await share()).toMatchObject({ outcome: 'shared' });
+  expect(await shareTestPdf()).toMatchObject({ outcome: 'shared' });
   expect(render.mock.lastCall?.[1].maxSidePx).toBe(774);
 });
 
@@ -46,7 +46,7 @@ it('stops at the image that takes the page past its size limit', async () => {
     .spyOn(context.adapters.pdfPrinter, 'takeImageDataUrl')
     .mockResolvedValue('A'.repeat(5_000_000));
 
-  expect(await share()).toEqual({ outcome: 'tooLarge' });
+  expect(await shareTestPdf()).toEqual({ outcome: 'tooLarge' });
   expect(render).toHaveBeenCalledTimes(3);
 });
 
@@ -54,7 +54,7 @@ it('reports progress for each block', async () => {
   await createPhotos(2);
   const doneCounts: number[] = [];
 
-  await share({ onProgress: ({ doneCount }) => doneCounts.push(doneCount) });
+  await shareTestPdf({ onProgress: ({ doneCount }) => doneCounts.push(doneCount) });
 
   expect(doneCounts).toEqual([0, 1, 2]);
 });
@@ -63,7 +63,7 @@ it.each([0, 2])('shares nothing when cancelled after %d of 2 blocks', async (can
   await createPhotos(2);
   const controller = new AbortController();
 
-  const result = await share({
+  const result = await shareTestPdf({
     signal: controller.signal,
     onProgress: ({ doneCount }) => doneCount === cancelCount && controller.abort(),
   });

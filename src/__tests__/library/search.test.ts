@@ -30,13 +30,13 @@ beforeEach(async () => {
   target = { classId: classEntry.id, section: 'summaries' };
 });
 
-function search(query: string, folderId: string | null = null, offset = 0) {
+function runSearch(query: string, folderId: string | null = null, offset = 0) {
   return context.database.read((session) => searchNotebook(session, { query, folderId }, offset));
 }
 
 /** Returns the snippets with each match in square brackets. */
 async function findSnippets(query: string, folderId: string | null = null) {
-  const { results } = await search(query, folderId);
+  const { results } = await runSearch(query, folderId);
   return results.map(({ snippet }) =>
     snippet.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(''),
   );
@@ -81,7 +81,7 @@ describe('matching', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: syntax }), async (query) => {
-        expect((await search(query)).totalCount).toBeLessThanOrEqual(1);
+        expect((await runSearch(query)).totalCount).toBeLessThanOrEqual(1);
       }),
     );
   });
@@ -107,7 +107,7 @@ describe('results', () => {
   it('locates a block', async () => {
     const { id } = await createTestNote(context, target, 'Mitosis');
 
-    expect((await search('mitosis')).results).toEqual([
+    expect((await runSearch('mitosis')).results).toEqual([
       {
         type: 'block',
         id,
@@ -158,7 +158,7 @@ describe('results', () => {
   it('pages without gaps or repeats', async () => {
     for (let index = 0; index < 25; index++) await createTestNote(context, target, 'Cell');
 
-    const pages = [await search('cell'), await search('cell', null, 20)];
+    const pages = [await runSearch('cell'), await runSearch('cell', null, 20)];
 
     expect(pages).toMatchObject([
       { totalCount: 25, nextOffset: 20 },
@@ -185,7 +185,7 @@ describe('results', () => {
       const id = { block: note.id, classEntry: classEntry.id, folder: classEntry.folderId }[type];
 
       await deleteTestRecord(context, type, id);
-      expect(await search('mitosis')).toMatchObject({ totalCount: 0, results: [] });
+      expect(await runSearch('mitosis')).toMatchObject({ totalCount: 0, results: [] });
 
       await restoreRecord(context, { type, id, actor });
       expect(await findSnippets('mitosis')).toEqual(['[Mitosis]']);

@@ -238,7 +238,7 @@ describe('viewer', () => {
     return app;
   }
 
-  async function pinch(scale: number) {
+  async function pinchReader(scale: number) {
     await act(async () => {
       fireGestureHandler<PinchGesture>(getByGestureTestId('reader-pinch'), [
         { state: State.BEGAN },
@@ -271,7 +271,7 @@ describe('viewer', () => {
   ])('sets the font size after a pinch by %d to %d', async (scale, fontSize) => {
     await viewLongNote();
 
-    await pinch(scale);
+    await pinchReader(scale);
 
     await waitFor(() => expect(screen.getByText('Start.')).toHaveStyle({ fontSize }));
   });

@@ -1,12 +1,12 @@
 import type { Adapters } from '../Adapters';
-import { nativeCoreAdapters } from './nativeCoreAdapters';
+import { createNativeAgendaAdapters } from './createNativeAgendaAdapters';
 import { createNativeAudioAdapters } from './createNativeAudioAdapters';
+import { createNativeBackupAdapters } from './createNativeBackupAdapters';
 import { createNativeCameraAdapters } from './createNativeCameraAdapters';
 import { createNativeDrawingAdapters } from './createNativeDrawingAdapters';
-import { createNativeNotesAdapters } from './createNativeNotesAdapters';
-import { createNativeBackupAdapters } from './createNativeBackupAdapters';
 import { createNativeLibraryAdapters } from './createNativeLibraryAdapters';
-import { createNativeAgendaAdapters } from './createNativeAgendaAdapters';
+import { createNativeNotesAdapters } from './createNativeNotesAdapters';
+import { nativeCoreAdapters } from './nativeCoreAdapters';
 
 export function createNativeAdapters(): Adapters {
   return {

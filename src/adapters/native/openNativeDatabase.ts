@@ -23,7 +23,7 @@ export async function openNativeDatabase(): Promise<SqlConnection> {
     }
   }
 
-  async function execute(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
+  async function executeStatement(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
     const statement = cachedStatements.get(sql) ?? (await database.prepareAsync(sql));
     cachedStatements.delete(sql);
     let rows: SqlValue[][];
@@ -39,5 +39,5 @@ export async function openNativeDatabase(): Promise<SqlConnection> {
     return rows;
   }
 
-  return { execute };
+  return { execute: executeStatement };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useFolderOptions } from '../../hooks/useFolderOptions';
 import type { AgendaFilter } from '../../types/agenda';
 import type { AgendaStatus } from '../../types/records';
@@ -18,7 +18,7 @@ type AgendaFiltersProps = { filter: AgendaFilter; onChange: (filter: AgendaFilte
 export function AgendaFilters({ filter, onChange }: AgendaFiltersProps): ReactElement {
   const { t } = useTranslation();
   const folderOptions = useFolderOptions();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const [openSheet, setOpenSheet] = useState<'folder' | 'status' | null>(null);
   const folderLabel =
     folderOptions.find(({ value }) => value === filter.folderId)?.label ?? t('agenda.allFolders');

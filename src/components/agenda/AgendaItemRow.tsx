@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import type { AgendaActions } from '../../hooks/useAgendaActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AgendaItem, Timestamp } from '../../types/records';
@@ -25,7 +25,7 @@ type AgendaItemRowProps = {
 
 export function AgendaItemRow({ item, now, actions, link }: AgendaItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale, isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useAppTheme();
   const { formatRelativeDateTime } = useFormatters();
   const group = getAgendaGroup(item, now);
   const isDone = group === 'done';

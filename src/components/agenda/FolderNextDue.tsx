@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFolderAgenda } from '../../hooks/useFolderAgenda';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,7 +13,7 @@ import { Text } from '../Text';
 /** The lower lines of a folder's card. */
 export function FolderNextDue({ folderId }: { folderId: string }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const { formatRelativeDateTime } = useFormatters();
   const now = useCurrentTime();
   const agenda = useFolderAgenda(folderId);

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDialog } from '../../hooks/useDialog';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useUnsavedRecordingMessage } from '../../hooks/useUnsavedRecordingMessage';
 import { playHaptic } from '../../lib/haptics';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recordingOutcomeChanged, selectRecordingStatus } from '../../store/recordingSlice';
 import { retryRecordingSave } from '../../store/recordingThunks';
 import type { RecordingOutcome } from '../../types/recording';
 import { formatDuration } from '../../utils/formatting';
-import { useUnsavedRecordingMessage } from '../../hooks/useUnsavedRecordingMessage';
 
 /** Tells the student how each recording ended, on whichever screen is open. Mount it once. */
 export function AudioNotices(): ReactNode {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useAppSelector } from '../../store/hooks';
 import { Waveform } from './Waveform';
 
 /** The microphone's levels over the last few seconds, newest on the right. */
 export function LevelMeter(): ReactNode {
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const levels = useAppSelector((state) => state.recording.meterLevels);
   const isLive = useAppSelector((state) => state.recording.status === 'recording');
   const [{ width }, onLayout] = useLayoutSize();

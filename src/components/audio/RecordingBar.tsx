@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../config/tokens';
-import { DarkThemeProvider, useTheme } from '../../context/AppThemeContext';
+import { DarkThemeProvider, useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useRecordingControls } from '../../hooks/useRecordingControls';
 import { useAppSelector } from '../../store/hooks';
@@ -52,7 +52,7 @@ export function RecordingBar(): ReactNode {
 
 function BarLabel({ status, target }: { status: BarStatus; target: BlockTarget }): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const time = formatDuration(useAppSelector(selectRecordedSeconds));

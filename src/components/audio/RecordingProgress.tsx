@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { MAX_RECORDING_SEC } from '../../services/audioRecording';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordedSeconds, selectRecordingStatus } from '../../store/recordingSlice';
@@ -17,7 +17,7 @@ const TIMER_FONT_SIZE = 64;
 /** The status, timer, level meter and bookmarks of the recording in progress. */
 export function RecordingProgress(): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const status = useAppSelector(selectRecordingStatus);
   const bookmarksMs = useAppSelector((state) => state.recording.bookmarksMs);
   const isLive = status === 'recording';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { MAX_LEVEL } from '../../utils/audioLevels';
 
 type WaveformProps = {
@@ -16,7 +16,7 @@ type WaveformProps = {
 const BAR_WIDTH_RATIO = 0.55;
 
 export function Waveform({ levels, progress, width, height }: WaveformProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const barPitch = width / levels.length;
   const barWidth = barPitch * BAR_WIDTH_RATIO;
   const bars = levels.map((level, index) => {

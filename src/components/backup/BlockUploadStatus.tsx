@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useBackupActions } from '../../hooks/useBackupActions';
 import { useUploadStatus } from '../../hooks/useUploadStatus';
 import { selectIsBackupOn } from '../../store/backup/selectors';
@@ -32,7 +32,7 @@ export function BlockUploadStatus({ block }: { block: Block }): ReactElement | n
 
 function StatusLine({ blockId, fileId }: { blockId: string; fileId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const { startBackup } = useBackupActions();
   const { currentData: pendingRecord } = useGetPendingRecordQuery(blockId);
   const isRemote = useGetMediaFileQuery(fileId).currentData?.file.state === 'remote';

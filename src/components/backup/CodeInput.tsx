@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH } from '../../config/backup';
 import { radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { extractSignInCode } from '../../utils/backup/signInSchema';
 import { Field } from '../Field';
@@ -16,7 +16,7 @@ type CodeInputProps = { code: string; onChange: (code: string) => void; error?: 
 export function CodeInput({ code, onChange, error }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colorScheme } = useTheme();
+  const { colorScheme } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const label = t('backup.signIn.code');
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { GridContent } from '../../types/blockContent';
 import { describeRows } from '../../utils/grid/describeGrid';
@@ -26,7 +26,7 @@ export function GridBlockBody({
 }: BlockBodyProps<GridContent>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const [viewport, handleLayout] = useLayoutSize();
   const grid = useMemo(() => fromGridContent(content), [content]);
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '../../config/icons';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -14,7 +14,7 @@ type CaptureToolProps = Omit<TouchableProps, 'children'> & { icon: IconName; lab
 /** A round button over its label. At large text the label is only spoken, to leave the picture room. */
 export function CaptureTool({ icon, label, ...touchableProps }: CaptureToolProps): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const isExpanded = touchableProps['aria-expanded'];
 
   return (

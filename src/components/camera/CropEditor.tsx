@@ -10,12 +10,12 @@ import type { CropRect } from '../../types/image';
 import { NO_EDIT, rotateEdit, type CropEdge } from '../../utils/crop';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
+import { HeaderSaveButton } from '../HeaderSaveButton';
 import { ScreenHeader } from '../ScreenHeader';
 import { DarkScreen } from '../viewer/DarkScreen';
 import { CaptureTool } from './CaptureTool';
 import { CropCanvas } from './CropCanvas';
 import { CropEdgeButtons } from './CropEdgeButtons';
-import { HeaderSaveButton } from '../HeaderSaveButton';
 
 type CropEditorProps = { source: SourceImage; capture: PhotoCapture };
 

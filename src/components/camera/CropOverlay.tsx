@@ -9,7 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MIN_TOUCH_SIZE, radius } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { CropRect, Size } from '../../types/image';
 import { moveCropEdges, translateCrop, type CropEdge } from '../../utils/crop';
@@ -126,7 +126,7 @@ type CropHandleProps = Geometry & { edges: CropEdge[]; isSelected: boolean };
 
 function CropHandle({ size, liveCrop, edges, isSelected }: CropHandleProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const xEdge = edges.find((edge) => edge === 'left' || edge === 'right');
   const yEdge = edges.find((edge) => edge === 'top' || edge === 'bottom');
 

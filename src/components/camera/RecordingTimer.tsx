@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MAX_VIDEO_DURATION_SEC } from '../../config/capture';
 import { radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { Timestamp } from '../../types/records';
@@ -17,7 +17,7 @@ const TICK_INTERVAL_MS = 250;
 export function RecordingTimer({ startedAt }: { startedAt: Timestamp }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const elapsedSec = Math.floor((useCurrentTime(TICK_INTERVAL_MS) - startedAt) / 1000);
   const elapsed = formatDuration(clamp(elapsedSec, 0, MAX_VIDEO_DURATION_SEC));
   const time = t('camera.timer', { elapsed, max: formatDuration(MAX_VIDEO_DURATION_SEC) });

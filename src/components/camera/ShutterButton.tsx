@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { getPalette } from '../../config/palettes';
 import { radius } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { Touchable } from '../Touchable';
 
@@ -26,7 +26,7 @@ export function ShutterButton({
   onPress,
 }: ShutterButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
 
   return (

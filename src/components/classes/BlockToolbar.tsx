@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { BLOCK_KIND_ICONS } from '../../config/icons';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { BLOCK_KINDS, type BlockKind } from '../../types/blockContent';
@@ -25,7 +25,7 @@ export function BlockToolbar({ target }: { target: BlockTarget }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Class'>['navigation']>();
   const showMenu = useActionMenu();
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const { width } = useWindowDimensions();
   const styles = useStyles();
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SECTION_ICONS } from '../../config/icons';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import type { MenuAction } from '../../context/OverlayContext';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { useActor } from '../../hooks/useActor';
@@ -24,7 +24,7 @@ export function ClassHeader({ classEntry, folder, section }: ClassHeaderProps): 
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const { formatDate } = useFormatters();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const actor = useActor(classEntry.id);
   const [editedClass, setEditedClass] = useState<EditedClass | null>(null);
   const [exportScope, setExportScope] = useState<ExportScope | null>(null);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { SECTION_ICONS } from '../../config/icons';
 import { radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ClassSummary } from '../../types/notebook';
@@ -25,7 +25,7 @@ export const ClassRow = memo(function ClassRow({
 }: ClassRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { isLargeText, fontScale } = useTheme();
+  const { isLargeText, fontScale } = useAppTheme();
   const styles = useStyles();
 
   const { number, title, sectionsWithContent } = summary;

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useDrawingEditor } from '../../hooks/drawing/useDrawingEditor';
 import { useDrawingExit } from '../../hooks/drawing/useDrawingExit';
@@ -25,7 +25,7 @@ type DrawingEditorProps = { params: BlockEditorParams; opened: OpenedDrawing };
 export function DrawingEditor({ params, opened }: DrawingEditorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const showSnackbar = useSnackbar();
   const editor = useDrawingEditor(opened);
   const paper = usePaper(opened.photo, editor.dispatch);

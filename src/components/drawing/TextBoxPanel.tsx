@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { radius } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { DrawingEditorModel } from '../../hooks/drawing/useDrawingEditor';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -22,7 +22,7 @@ type TextBoxPanelProps = { editor: DrawingEditorModel; selection: MeasuredTextBo
 export function TextBoxPanel({ editor, selection }: TextBoxPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { textTool, tools } = editor;
   const { box } = selection;
   useAnnouncement(t('drawing.text.selected', { text: box.text }));

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_TEXT_BOX_LENGTH } from '../../config/drawing';
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { runAfterNextFrame } from '../../hooks/drawing/useDisposal';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -35,7 +35,7 @@ export function TextComposer({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useBackHandler(onDone);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ColorName } from '../../config/palettes';
 import { CONTROL_HEIGHT, radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -28,7 +28,7 @@ export function ToolButton({
   testID,
 }: ToolButtonProps): ReactNode {
   const styles = useStyles();
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
 
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import type { DrawingEditorModel } from '../../hooks/drawing/useDrawingEditor';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { sortInReadingOrder } from '../../utils/drawing/document';
@@ -20,7 +20,7 @@ type ToolPanelProps = { editor: DrawingEditorModel; onOpenPaper: () => void };
 
 export function ToolPanel({ editor, onOpenPaper }: ToolPanelProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const showMenu = useActionMenu();
   const { drawing, tools, textTool } = editor;
 

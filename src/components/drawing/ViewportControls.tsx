@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { DrawingEditorModel } from '../../hooks/drawing/useDrawingEditor';
 import { MAX_ZOOM, MIN_ZOOM, stepZoom } from '../../utils/zoom';
@@ -21,7 +21,7 @@ const PAN_BUTTONS = [
 export function ViewportControls({ editor }: { editor: DrawingEditorModel }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const { viewport, tools, textTool } = editor;
   const isZoomed = viewport.zoom > MIN_ZOOM;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import type { ExportSummary } from '../../types/export';
 import { IconTile } from '../IconTile';
 import { Notice } from '../Notice';
@@ -12,7 +12,7 @@ import { Text } from '../Text';
 /** The file that will be shared, and the images that it will lack. */
 export function ExportOverview({ summary }: { summary: ExportSummary }): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const { fileName, blockCount, missingImageCount } = summary;
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { FOLDER_COLORS, type FolderColor } from '../../types/records';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
@@ -13,7 +13,7 @@ type ColorPickerProps = { value: FolderColor; onChange: (color: FolderColor) => 
 
 export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { folderColors } = useTheme();
+  const { folderColors } = useAppTheme();
   const label = t('notebook.folder.color');
 
   return (

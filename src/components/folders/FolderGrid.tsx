@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE, MAX_CONTENT_WIDTH, spacing } from '../../config/tokens';
-import { AccentProvider, useTheme } from '../../context/AppThemeContext';
+import { AccentProvider, useAppTheme } from '../../context/AppThemeContext';
 import type { FolderSummary } from '../../types/notebook';
 import { FolderCard } from './FolderCard';
 import { TodayBanner } from './TodayBanner';
@@ -18,7 +18,7 @@ type FolderGridProps = {
 };
 
 export function FolderGrid({ folders, onPress, onLongPress }: FolderGridProps): ReactElement {
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const fittingColumnCount = Math.floor(width / (MIN_CARD_WIDTH * Math.max(fontScale, 1)));
   const columnCount = Math.min(Math.max(fittingColumnCount, 1), MAX_COLUMN_COUNT);

@@ -2,7 +2,7 @@ import { useMemo, type Dispatch, type ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
 import { radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useKeepInView } from '../../hooks/useKeepInView';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -18,7 +18,7 @@ const PAPER_MARGIN = 7;
 type EditableGridProps = { state: GridEditorState; dispatch: Dispatch<GridAction> };
 
 export function EditableGrid({ state, dispatch }: EditableGridProps): ReactElement {
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const styles = useStyles();
   const [viewport, handleLayout] = useLayoutSize();
   const { grid, cursor } = state.history.present;

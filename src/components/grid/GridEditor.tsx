@@ -5,7 +5,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } 
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useGridEditor } from '../../hooks/useGridEditor';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { playHaptic } from '../../lib/haptics';
@@ -36,7 +36,7 @@ export function GridEditor({ params, editable }: GridEditorProps): ReactElement 
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const insets = useSafeAreaInsets();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const { width, height } = useWindowDimensions();
   const { state, dispatch, autosave, markUnsaved } = useGridEditor(params, editable);
   const [isUsingKeyboard, setIsUsingKeyboard] = useState(false);

@@ -82,12 +82,11 @@ export function GridTools({ state, dispatch, isCollapsed }: GridToolsProps): Rea
   }
 
   const moveTool = {
-    label: t(`grid.cursorMoves.${cursorMove}`),
+    label: `${t('grid.cursorMove')}: ${t(`grid.cursorMoves.${cursorMove}`)}`,
     icon: CURSOR_MOVE_ICONS[cursorMove],
     testID: 'grid-cursor-move',
     onPress: () => setIsChoosingMove(true),
   };
-  const moveDescription = `${t('grid.cursorMove')}: ${moveTool.label}`;
   const lineTool = { label: t('grid.line'), testID: 'grid-line', onPress: showLineMenu };
   const rowTool = { label: t('grid.row'), testID: 'grid-row', onPress: showRowMenu };
   const crossOutTool = {
@@ -104,7 +103,7 @@ export function GridTools({ state, dispatch, isCollapsed }: GridToolsProps): Rea
         { ...lineTool, icon: 'remove' },
         ...(canCrossOut ? [{ ...crossOutTool, icon: 'close' as const }] : []),
         { ...rowTool, icon: 'menu' },
-        { ...moveTool, label: moveDescription },
+        moveTool,
       ],
     });
   }
@@ -112,6 +111,7 @@ export function GridTools({ state, dispatch, isCollapsed }: GridToolsProps): Rea
   return (
     <View style={styles.chips}>
       <Chip
+        style={styles.chip}
         role="checkbox"
         label={t('grid.carry')}
         isSelected={state.isCarryMode}
@@ -119,18 +119,24 @@ export function GridTools({ state, dispatch, isCollapsed }: GridToolsProps): Rea
         onPress={() => dispatch({ type: 'toggleCarryMode' })}
       />
       {isCollapsed ? (
-        <Chip label={t('grid.more')} testID="grid-more" onPress={showToolMenu} />
+        <Chip
+          style={styles.chip}
+          label={t('grid.more')}
+          testID="grid-more"
+          onPress={showToolMenu}
+        />
       ) : (
         <>
-          <Chip {...lineTool} />
+          <Chip style={styles.chip} {...lineTool} />
           <Chip
+            style={styles.chip}
             {...crossOutTool}
             role="checkbox"
             isSelected={activeCell.isCrossedOut}
             disabled={!canCrossOut}
           />
-          <Chip {...rowTool} />
-          <Chip {...moveTool} aria-label={moveDescription} isSelected={cursorMove !== 'stay'} />
+          <Chip style={styles.chip} {...rowTool} />
+          <Chip style={styles.chip} {...moveTool} isSelected={cursorMove !== 'stay'} />
         </>
       )}
       {isChoosingMove && (
@@ -152,6 +158,7 @@ export function GridTools({ state, dispatch, isCollapsed }: GridToolsProps): Rea
 }
 
 const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settingsSlice';
 import { Notice } from '../Notice';
@@ -10,7 +10,7 @@ import { NoticeArea } from './NoticeArea';
 /** Points at the keyboard's microphone, until the student dismisses the tip or opens its help. */
 export function DictationTip({ onHelp }: { onHelp: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const dispatch = useAppDispatch();
   const hasSeenTip = useAppSelector((state) => state.settings.hasSeenDictationTip);
   const dismissTip = () => dispatch(updateSettings({ hasSeenDictationTip: true }));

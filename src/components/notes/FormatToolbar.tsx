@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { radius } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { TEXT_FORMATS, type TextFormat } from '../../types/richText';
 import { IconButton } from '../IconButton';
@@ -37,7 +37,7 @@ export function FormatToolbar({
   onDictationHelp,
 }: FormatToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import type { AutosaveState } from '../../hooks/useAutosave';
 import type { Section } from '../../types/records';
 import { Button } from '../Button';
@@ -33,7 +33,7 @@ export function NoteEditorHeader({
   onRedo,
 }: NoteEditorHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const navigation = useNavigation();
   const statusText =
     status === 'unchanged' ? t(`common.sections.${section}`) : t(`notes.autosave.${status}`);

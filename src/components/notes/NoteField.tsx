@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RichTextEditorProps } from '../../adapters/NotesAdapters';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createTextContent } from '../../utils/richText/createTextContent';
 import { createEditorStyle } from '../../utils/richText/editorStyle';
 
@@ -17,7 +17,7 @@ type NoteFieldProps = Pick<
 
 /** The editable text. Its page reloads when the theme changes or the system ends its process. */
 export function NoteField(props: NoteFieldProps): ReactNode {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const editorStyle = useMemo(() => createEditorStyle(theme), [theme]);
   const [reloadCount, setReloadCount] = useState(0);
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
-import { getTextStyle } from '../../config/typography';
-import { useTheme } from '../../context/AppThemeContext';
+import { getTextMetrics } from '../../config/typography';
+import { useAppTheme } from '../../context/AppThemeContext';
 import type { Paragraph, RichText } from '../../types/richText';
 import { getListMarkers } from '../../utils/richText/paragraphs';
 import { Text } from '../Text';
@@ -12,7 +12,7 @@ import { TextSpans } from './TextSpans';
 /** Renders a document with native text. */
 export function RichTextView({ paragraphs }: { paragraphs: RichText }): ReactNode {
   const markers = getListMarkers(paragraphs);
-  const markerStyle = { minWidth: getTextStyle(useTheme(), 'note').fontSize };
+  const markerStyle = { minWidth: getTextMetrics(useAppTheme(), 'note').fontSize };
 
   return paragraphs.map((paragraph, index) => (
     <View key={index} style={[styles.line, paragraph.type === 'heading' && styles.heading]}>

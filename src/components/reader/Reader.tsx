@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { useShowError } from '../../hooks/useShowError';
 import { useSetFolderPreferencesMutation } from '../../store/endpoints/folders';
@@ -22,7 +22,7 @@ type ReaderProps = ClassWithFolder & { params: RootParamList['Reader']; sentence
 
 export function Reader({ params, sentences, classEntry, folder }: ReaderProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const showError = useShowError();
   const [setFolderPreferences] = useSetFolderPreferencesMutation();
   const appLanguage = useAppSelector((state) => state.settings.language);

@@ -4,8 +4,8 @@ import { View, type LayoutRectangle } from 'react-native';
 
 import { BLOCK_KIND_ICONS } from '../../config/icons';
 import { radius, spacing } from '../../config/tokens';
-import { getTextStyle } from '../../config/typography';
-import { useTheme } from '../../context/AppThemeContext';
+import { getTextMetrics } from '../../config/typography';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { splitWords, type Sentence } from '../../utils/speech/sentences';
 import { Badge } from '../Badge';
@@ -42,7 +42,7 @@ export const SentenceRow = memo(function SentenceRow({
   onWordLayout,
 }: SentenceRowProps): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const styles = useStyles();
   const words = useMemo(() => splitWords(sentence), [sentence]);
   const spokenWord = wordOffset === null ? undefined : words.find(({ end }) => end > wordOffset);
@@ -51,8 +51,8 @@ export const SentenceRow = memo(function SentenceRow({
   const weight = paragraph.type === 'heading' ? 'semibold' : 'regular';
   const color = isDimmed ? 'textSecondary' : 'text';
   // The size of a title with the proportions of a note.
-  const noteMetrics = getTextStyle(theme, 'note');
-  const fontSize = getTextStyle(theme, 'title').fontSize * zoom;
+  const noteMetrics = getTextMetrics(theme, 'note');
+  const fontSize = getTextMetrics(theme, 'title').fontSize * zoom;
   const wordStyle = {
     fontSize,
     lineHeight: Math.round((fontSize * noteMetrics.lineHeight) / noteMetrics.fontSize),

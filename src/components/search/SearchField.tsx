@@ -2,12 +2,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { CONTROL_HEIGHT, spacing } from '../../config/tokens';
-import { getTextStyle } from '../../config/typography';
-import { useTheme } from '../../context/AppThemeContext';
+import { spacing } from '../../config/tokens';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../utils/search';
-import { getFieldBoxStyle } from '../Field';
+import { getFieldBoxStyle, getFieldInputStyle } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -16,7 +15,7 @@ type SearchFieldProps = { value: string; onChangeText: (text: string) => void };
 export function SearchField({ value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, colorScheme, isLargeText } = useTheme();
+  const { colors, colorScheme, isLargeText } = useAppTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -62,7 +61,6 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactEle
 
 const useStyles = createThemedStyles((theme) => {
   const { colors } = theme;
-  const { fontFamily, fontSize, letterSpacing } = getTextStyle(theme, 'rowTitle', 'regular');
 
   return {
     box: {
@@ -72,18 +70,6 @@ const useStyles = createThemedStyles((theme) => {
       paddingRight: 0,
     },
     focusedBox: { borderColor: colors.primary, boxShadow: `0px 0px 0px 1px ${colors.primary}` },
-    input: {
-      flex: 1,
-      minWidth: 0,
-      minHeight: CONTROL_HEIGHT - 2,
-      paddingHorizontal: 0,
-      paddingVertical: spacing.sm,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
-      color: colors.text,
-      fontFamily,
-      fontSize,
-      letterSpacing,
-    },
+    input: getFieldInputStyle(theme),
   };
 });

@@ -5,7 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, radius, spacing } from '../../config/tokens';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
@@ -46,7 +46,7 @@ export function PinPad({
 }: PinPadProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
   const titleRef = useScreenReaderFocus();
   const [pin, setPin] = useState('');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Timestamp } from '../../types/records';
@@ -9,7 +9,7 @@ import { Notice } from '../Notice';
 
 export function PinResetNotice({ resetAt }: { resetAt: Timestamp }): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const { formatRelativeDateTime } = useFormatters();
   const time = formatRelativeDateTime(resetAt, useCurrentTime()).toLowerCase();
   const deadline = t('teacher.reset.pending', { time });

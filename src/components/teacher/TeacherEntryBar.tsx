@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { useHasTeacherPin } from '../../hooks/useHasTeacherPin';
 import { useGetTeacherPinStatusQuery } from '../../store/endpoints/teacherPin';
@@ -16,7 +16,7 @@ import { PinResetNotice } from './PinResetNotice';
 /** Replaces the block toolbar in the Teacher section while teacher mode is off. */
 export function TeacherEntryBar({ classEntry, folder }: ClassWithFolder): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const dispatch = useAppDispatch();
   const { requestTeacherPin } = useOverlays();
   const hasPin = useHasTeacherPin();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { radius, spacing } from '../../config/tokens';
-import { AccentProvider, useTheme } from '../../context/AppThemeContext';
+import { AccentProvider, useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useActor } from '../../hooks/useActor';
 import { useGetClassQuery } from '../../store/endpoints/classEntries';
@@ -33,7 +33,7 @@ export function TeacherModeBanner({ classId }: { classId: string }): ReactNode {
 function ActiveBanner({ actor }: { actor: TeacherActor }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const dispatch = useAppDispatch();
   const folder = useGetClassQuery(actor.classId).data?.folder;
   const [isEditingLabel, setIsEditingLabel] = useState(false);

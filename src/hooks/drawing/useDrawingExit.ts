@@ -42,7 +42,7 @@ export function useDrawingExit(
     return choice ?? (isSaveRequested.current ? 'save' : null);
   }
 
-  async function exit(action: NavigationAction): Promise<void> {
+  async function exitEditor(action: NavigationAction): Promise<void> {
     const outcome = await chooseOutcome();
     if (outcome === 'save') {
       setIsSaving(true);
@@ -62,7 +62,7 @@ export function useDrawingExit(
       return;
     }
     isExiting.current = true;
-    await exit(data.action).catch(showError);
+    await exitEditor(data.action).catch(showError);
     isExiting.current = false;
     isSaveRequested.current = false;
     setIsSaving(false);

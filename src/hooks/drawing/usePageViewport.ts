@@ -75,7 +75,7 @@ export function usePageViewport(page: Size): PageViewport {
 
   function startViewportDrag<Input>(getViewport: (input: Input) => Viewport): Drag<Input> {
     let movedViewport = viewport;
-    function finish(): void {
+    function finishGesture(): void {
       setViewport(movedViewport);
       setIsMoving(false);
     }
@@ -85,8 +85,8 @@ export function usePageViewport(page: Size): PageViewport {
         movedViewport = getViewport(input);
         liveTransform.set(toSkiaTransform(getPageTransform(movedViewport, layout)));
       },
-      end: finish,
-      cancel: finish,
+      end: finishGesture,
+      cancel: finishGesture,
     };
   }
 

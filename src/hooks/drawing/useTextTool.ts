@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { measureTextBox, type Fonts } from '../../services/drawing/paintText';
 import type { Drawing, InkColor, MeasuredTextBox, Position, TextBox } from '../../types/drawing';
 import type { EditorAction } from '../../utils/drawing/editorState';
@@ -55,7 +55,7 @@ export function useTextTool({
 }: TextToolOptions): TextTool {
   const { t } = useTranslation();
   const format = useFormatters();
-  const { fontScale } = useTheme();
+  const { fontScale } = useAppTheme();
   const [target, setTarget] = useState<{ id: string; isTyping: boolean } | null>(null);
 
   const selectedBox = textBoxes.find(({ id }) => id === target?.id);
@@ -68,11 +68,11 @@ export function useTextTool({
   const measureBoxes = (): MeasuredTextBox[] =>
     textBoxes.map((box) => ({ box, rect: measureTextBox(box, page, fonts) }));
 
-  function replace(textBox: TextBox): void {
+  function replaceTextBox(textBox: TextBox): void {
     dispatch({ type: 'apply', operation: { type: 'putTextBox', textBox } });
   }
 
-  function remove({ id }: TextBox): void {
+  function deleteTextBox({ id }: TextBox): void {
     dispatch({ type: 'apply', operation: { type: 'removeTextBox', id } });
     setTarget(null);
   }
@@ -101,17 +101,17 @@ export function useTextTool({
     }
     const text = normalizeBoxText(selectedBox.text);
     if (text === '') {
-      remove(selectedBox);
+      deleteTextBox(selectedBox);
     } else {
-      replace({ ...selectedBox, text });
+      replaceTextBox({ ...selectedBox, text });
       setTarget({ id: selectedBox.id, isTyping: false });
     }
   }
 
-  function adjust({ box, rect }: MeasuredTextBox, adjustment: TextBoxAdjustment): void {
+  function applyAdjustment({ box, rect }: MeasuredTextBox, adjustment: TextBoxAdjustment): void {
     const adjustedBox = adjustTextBox(box, rect, adjustment, page);
     const adjustedRect = measureTextBox(adjustedBox, page, fonts);
-    replace(adjustedBox);
+    replaceTextBox(adjustedBox);
     viewport.revealRect(adjustedRect);
     AccessibilityInfo.announceForAccessibility(
       t('drawing.text.placement', {
@@ -132,8 +132,8 @@ export function useTextTool({
     startTyping,
     setText,
     finishTyping,
-    adjust,
-    replace,
-    remove,
+    adjust: applyAdjustment,
+    replace: replaceTextBox,
+    remove: deleteTextBox,
   };
 }

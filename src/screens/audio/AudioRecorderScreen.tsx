@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusView } from '../../components/StatusView';
 import { spacing } from '../../config/tokens';
-import { AccentProvider, useTheme } from '../../context/AppThemeContext';
+import { AccentProvider, useAppTheme } from '../../context/AppThemeContext';
 import { useRecordingControls } from '../../hooks/useRecordingControls';
 import { useRecordingStart } from '../../hooks/useRecordingStart';
 import { useUnsavedRecordingMessage } from '../../hooks/useUnsavedRecordingMessage';
@@ -26,7 +26,7 @@ export function AudioRecorderScreen({
   route,
 }: RootScreenProps<'AudioRecorder'>): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const { failure, retry } = useRecordingStart(route.params.target);
   const controls = useRecordingControls();
   const unsavedMessage = useUnsavedRecordingMessage();

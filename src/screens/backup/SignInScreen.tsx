@@ -21,20 +21,20 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const account = useAppSelector(({ backup }) => backup.account);
   const [wasSignedIn] = useState(useAppSelector(selectIsSignedIn));
 
-  function leave(): void {
+  function leaveSignIn(): void {
     if (restoresAfterSignIn) {
       navigation.replace('Backup');
     } else {
       navigation.goBack();
     }
   }
-  const flow = useSignIn(restoresAfterSignIn, leave);
+  const flow = useSignIn(restoresAfterSignIn, leaveSignIn);
 
   const skipSignIn = useEffectEvent(() => {
     if (restoresAfterSignIn) {
       startRestore();
     }
-    leave();
+    leaveSignIn();
   });
   useEffect(() => {
     if (wasSignedIn) {

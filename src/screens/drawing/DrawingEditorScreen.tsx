@@ -7,7 +7,7 @@ import { DrawingProblemView } from '../../components/drawing/DrawingProblemView'
 import { ErrorView } from '../../components/ErrorView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { AccentProvider, useTheme } from '../../context/AppThemeContext';
+import { AccentProvider, useAppTheme } from '../../context/AppThemeContext';
 import { useOpenedDrawing } from '../../hooks/drawing/useOpenedDrawing';
 import { useGetClassQuery } from '../../store/endpoints/classEntries';
 import type { RootScreenProps } from '../../types/routes';
@@ -16,7 +16,7 @@ export function DrawingEditorScreen({
   route: { params },
 }: RootScreenProps<'DrawingEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { state, reload } = useOpenedDrawing(params);
   const { data: parents } = useGetClassQuery(params.target.classId);
   const accentColor = params.target.section === 'teacher' ? 'purple' : parents?.folder.color;

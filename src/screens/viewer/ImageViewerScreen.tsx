@@ -7,7 +7,7 @@ import { BlockViewer } from '../../components/viewer/BlockViewer';
 import { MediaFileLoader } from '../../components/viewer/MediaFileLoader';
 import { MissingFileView } from '../../components/viewer/MissingFileView';
 import { ZoomableImage } from '../../components/viewer/ZoomableImage';
-import { useTheme } from '../../context/AppThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useActor } from '../../hooks/useActor';
 import type { Block } from '../../types/records';
 import type { RootScreenProps } from '../../types/routes';
@@ -25,7 +25,7 @@ export function ImageViewerScreen({ route }: RootScreenProps<'ImageViewer'>): Re
 function ImageContent({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const actor = useActor(block.classId);
   const { content } = block;
   const [fileId] = getFileIds(content);

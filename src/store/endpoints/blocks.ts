@@ -71,8 +71,6 @@ export const {
   useListBlocksQuery,
   useGetBlockQuery,
   useGetEditableBlockQuery,
-  useSaveBlockMutation,
-  useDiscardDraftMutation,
   useSetBlockCaptionMutation,
   useReorderBlockMutation,
   useMoveBlockMutation,

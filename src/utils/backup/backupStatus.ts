@@ -37,14 +37,18 @@ export function getBackupStatus(
   const activeEntries = entries.filter(({ failureReason }) => failureReason === null);
   if (upload.isActive && activeEntries.length > 0) {
     const remainingBytes = activeEntries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-    return { kind: 'uploading', count: activeEntries.length, ...measure(upload, remainingBytes) };
+    return {
+      kind: 'uploading',
+      count: activeEntries.length,
+      ...measureTransfers(upload, remainingBytes),
+    };
   }
   if (syncProgress?.phase === 'pushing') {
     const { doneCount, totalCount } = syncProgress;
     return { kind: 'pushing', count: totalCount, done: doneCount, total: totalCount };
   }
   if (download.isActive && summary.remoteFileCount > 0) {
-    const progress = measure(download, summary.remoteFileBytes);
+    const progress = measureTransfers(download, summary.remoteFileBytes);
     return { kind: 'downloading', count: summary.remoteFileCount, ...progress };
   }
   if (syncProgress) {
@@ -69,7 +73,7 @@ export function countFailures(entries: UploadEntry[], summary: BackupSummary): n
   ]).size;
 }
 
-function measure(
+function measureTransfers(
   { completedBytes, current }: Transfers,
   remainingBytes: number,
 ): { done: number; total: number } {

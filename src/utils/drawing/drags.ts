@@ -57,20 +57,24 @@ export function startEraserDrag(
 ): Drag {
   let from = toPagePosition(start, transform);
 
-  function move(position: Position): void {
+  function movePointer(position: Position): void {
     const to = toPagePosition(position, transform);
     showLivePath(getCircleSvgPath(to, radius));
     dispatch({ type: 'preview', operation: { type: 'erase', from, to, radius } });
     from = to;
   }
 
-  function finish(type: 'commitPreview' | 'cancelPreview'): void {
+  function finishDrag(type: 'commitPreview' | 'cancelPreview'): void {
     showLivePath(EMPTY_SVG_PATH);
     dispatch({ type });
   }
 
-  move(start);
-  return { move, end: () => finish('commitPreview'), cancel: () => finish('cancelPreview') };
+  movePointer(start);
+  return {
+    move: movePointer,
+    end: () => finishDrag('commitPreview'),
+    cancel: () => finishDrag('cancelPreview'),
+  };
 }
 
 /** Calls `onTap` when the pointer lifts near `start`, and `startDrag` once it moves away. */

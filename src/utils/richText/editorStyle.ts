@@ -1,6 +1,6 @@
 import type { Theme } from '../../config/theme';
 import { spacing } from '../../config/tokens';
-import { FONT_FAMILIES, getTextStyle, type TextMetrics } from '../../config/typography';
+import { FONT_FAMILIES, getTextMetrics, type TextMetrics } from '../../config/typography';
 
 /** The shape of pell's `editorStyle`. */
 export type EditorStyle = {
@@ -42,8 +42,8 @@ export function createEditorStyle(theme: Theme): EditorStyle {
     cssText: `
       html { color-scheme: ${colorScheme}; -webkit-text-size-adjust: none; }
       #content { padding: ${spacing.lg}px; white-space: pre-wrap; overflow-wrap: anywhere; }
-      #content, #content li { ${getFontCss(getTextStyle(theme, 'note'))} }
-      #content h2 { ${getFontCss(getTextStyle(theme, 'noteHeading'))} font-weight: 400; }
+      #content, #content li { ${getFontCss(getTextMetrics(theme, 'note'))} }
+      #content h2 { ${getFontCss(getTextMetrics(theme, 'noteHeading'))} font-weight: 400; }
       #content :is(p, h2, ul, ol) { margin: 0; }
       #content h2 { padding: 2px 0; }
       #content ul { padding-left: 1.25em; }

@@ -1,31 +1,31 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { useTheme } from '../context/AppThemeContext';
-import { ClassScreen } from '../screens/classes/ClassScreen';
-import { FolderScreen } from '../screens/folders/FolderScreen';
-import { FolderSettingsScreen } from '../screens/folders/FolderSettingsScreen';
-import type { RootParamList } from '../types/routes';
-import { MainTabs } from './MainTabs';
-import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsScreen';
+import { useAppTheme } from '../context/AppThemeContext';
+import { FolderAgendaScreen } from '../screens/agenda/FolderAgendaScreen';
 import { AudioRecorderScreen } from '../screens/audio/AudioRecorderScreen';
-import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
-import { ReaderScreen } from '../screens/notes/ReaderScreen';
-import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
-import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
-import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
-import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
-import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { SignInScreen } from '../screens/backup/SignInScreen';
-import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
+import { PhotoCaptureScreen } from '../screens/camera/PhotoCaptureScreen';
+import { VideoCaptureScreen } from '../screens/camera/VideoCaptureScreen';
+import { ClassScreen } from '../screens/classes/ClassScreen';
+import { DrawingEditorScreen } from '../screens/drawing/DrawingEditorScreen';
+import { FolderScreen } from '../screens/folders/FolderScreen';
+import { FolderSettingsScreen } from '../screens/folders/FolderSettingsScreen';
 import { GridEditorScreen } from '../screens/grid/GridEditorScreen';
-import { FolderAgendaScreen } from '../screens/agenda/FolderAgendaScreen';
+import { ReaderScreen } from '../screens/notes/ReaderScreen';
+import { TextEditorScreen } from '../screens/notes/TextEditorScreen';
+import { TeacherPinSettingsScreen } from '../screens/teacher/TeacherPinSettingsScreen';
+import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
+import { ImageViewerScreen } from '../screens/viewer/ImageViewerScreen';
+import { VideoPlayerScreen } from '../screens/viewer/VideoPlayerScreen';
+import type { RootParamList } from '../types/routes';
+import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
-export function RootStack(): ReactElement {
-  const { isReducedMotion } = useTheme();
+export function RootNavigator(): ReactElement {
+  const { isReducedMotion } = useAppTheme();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation: isReducedMotion ? 'none' : 'default' }}
