@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function AgendaEditorSheet({
   const [saveAgendaItem] = useSaveAgendaItemMutation();
   const [defaultValues] = useState(() => createDefaultValues(item));
   const form = useForm<AgendaInput>({
-    resolver: valibotResolver(agendaInputSchema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(agendaInputSchema, undefined, { raw: true }),
     defaultValues,
   });
   const { control } = form;

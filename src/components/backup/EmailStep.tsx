@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ type EmailStepProps = { flow: SignInFlow; initialEmail: string; isRestore: boole
 export function EmailStep({ flow, initialEmail, isRestore }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(emailInputSchema),
+    resolver: standardSchemaResolver(emailInputSchema),
     defaultValues: { email: initialEmail },
   });
   const submit = handleSubmit(({ email }) => flow.sendCode(email));

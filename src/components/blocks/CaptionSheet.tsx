@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export function CaptionSheet({ block, onClose }: CaptionSheetProps): ReactElemen
   const [setBlockCaption] = useSetBlockCaptionMutation();
   const initialCaption = getCaption(block.content);
   const form = useForm<{ caption: string }>({
-    resolver: valibotResolver(captionInputSchema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(captionInputSchema, undefined, { raw: true }),
     defaultValues: { caption: initialCaption ?? '' },
   });
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function ClassEditorSheet({
   const [createClass] = useCreateClassMutation();
   const [editClass] = useEditClassMutation();
   const form = useForm<ClassInput>({
-    resolver: valibotResolver(classInputSchema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(classInputSchema, undefined, { raw: true }),
     defaultValues: { number: String(number), date, title: title ?? '' },
   });
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function FolderEditorSheet({
   const [createFolder] = useCreateFolderMutation();
   const [editFolder] = useEditFolderMutation();
   const form = useForm<FolderInput>({
-    resolver: valibotResolver(folderInputSchema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(folderInputSchema, undefined, { raw: true }),
     defaultValues: { name: folder?.name ?? '', color: folder?.color ?? findUnusedColor(folders) },
   });
 

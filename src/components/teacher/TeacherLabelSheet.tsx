@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function TeacherLabelSheet({ folderId, label, onClose }: TeacherLabelShee
   const dispatch = useAppDispatch();
   const [setFolderPreferences] = useSetFolderPreferencesMutation();
   const form = useForm<LabelInput>({
-    resolver: valibotResolver(labelInputSchema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(labelInputSchema, undefined, { raw: true }),
     defaultValues: { teacherLabel: label ?? '' },
   });
 

@@ -1,0 +1,5 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+// Adds the debug ids that match a crash to its source map, and leaves out Sentry's browser-only
+// session replay.
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
