@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
@@ -29,7 +30,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   // PREVIEW_URL names a running preview, whose Metro needs the remaining cores.
-  workers: process.env.PREVIEW_URL ? 1 : '50%',
+  workers: process.env.PREVIEW_URL ? 1 : Math.max(2, Math.floor(availableParallelism() / 2)),
   webServer: process.env.PREVIEW_URL ? undefined : staticPreviewServer,
   timeout: 180_000,
   expect: { timeout: 20_000 },
