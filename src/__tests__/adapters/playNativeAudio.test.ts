@@ -69,6 +69,14 @@ it('ignores the old position while a seek is pending', async () => {
   expect(onProgress.mock.calls).toEqual([[5000], [15_000]]);
 });
 
+it('continues when a settling seek reports a pause at the start position', async () => {
+  const { emitStatus, onEnd } = await startPlayback();
+
+  await emitStatus({ playing: false, currentTime: 5 });
+
+  expect(onEnd).not.toHaveBeenCalled();
+});
+
 it('continues through buffering', async () => {
   const { emitStatus, onEnd } = await startPlayback();
 

@@ -5,6 +5,7 @@ import type { AudioPlayback, AudioPlaybackOptions, PlaybackEndReason } from '../
 const PROGRESS_INTERVAL_MS = 200;
 // iOS can report the pause at the end of the file before it reports `didJustFinish`.
 const END_TOLERANCE_SEC = 0.1;
+const START_TOLERANCE_MS = 50;
 
 /**
  * The player lives only while it plays: expo-audio resumes a paused player by itself when the app
@@ -23,6 +24,8 @@ export function playNativeAudio(options: AudioPlaybackOptions): AudioPlayback {
   player.setPlaybackRate(options.rate, 'high');
 
   function handleStatus(status: AudioStatus): void {
+    // While a seek settles, a player can report `playing` and then a pause at the same position.
+    const isAtStart = Math.abs(status.currentTime * 1000 - startMs) < START_TOLERANCE_MS;
     if (status.error) {
       endPlayback('failed');
     } else if (status.didJustFinish) {
@@ -33,7 +36,7 @@ export function playNativeAudio(options: AudioPlaybackOptions): AudioPlayback {
     } else if (pendingSeekCount === 0 && status.playing) {
       phase = 'playing';
       options.onProgress(status.currentTime * 1000);
-    } else if (phase === 'playing' && !status.playing && !status.isBuffering) {
+    } else if (phase === 'playing' && !status.playing && !status.isBuffering && !isAtStart) {
       const isAtEnd = status.duration - status.currentTime < END_TOLERANCE_SEC;
       endPlayback(isAtEnd ? 'finished' : 'interrupted');
     }
