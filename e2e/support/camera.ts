@@ -52,8 +52,14 @@ export async function dragBy(page: Page, handle: Locator, deltaX: number, deltaY
 
 /** Starts in a class and returns the stored file of a block, as its viewer loads it. */
 export async function readStoredImage(page: Page, blockImage: Locator) {
+  await blockImage.scrollIntoViewIfNeeded();
+  const thumbnailUri = await blockImage.locator('img[src]').last().getAttribute('src');
   await blockImage.click();
-  const image = page.getByTestId('viewer-content').locator('img[alt]:not([alt=""])').last();
+  // The viewer shows the thumbnail as a placeholder before it mounts the full image.
+  const image = page
+    .getByTestId('viewer-content')
+    .locator(`img[src]:not([alt=""]):not([src="${thumbnailUri}"])`)
+    .last();
   const base64 = await image.evaluate(async ({ src }: HTMLImageElement) => {
     const bytes = new Uint8Array(await (await fetch(src)).arrayBuffer());
     return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
