@@ -5,6 +5,7 @@ import type { Adapters } from '../src/adapters/Adapters';
 import { openNotebookDatabase } from '../src/db/database';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { keepCoveredScreenLayout } from './keepCoveredScreenLayout';
+import { keepFocusAfterTap } from './keepFocusAfterTap';
 import { previewOptions } from './previewOptions';
 import { loadLargeFolder } from './sample/loadLargeFolder';
 import { loadSampleNotebook } from './sample/loadSampleNotebook';
@@ -25,5 +26,6 @@ export async function startApp(): Promise<void> {
   if (previewOptions.shouldLoadSample || previewOptions.classCount)
     await loadSampleIfEmpty(adapters);
   keepCoveredScreenLayout();
+  keepFocusAfterTap();
   registerRootComponent(() => <App adapters={adapters} />);
 }

@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,6 @@ import { MAX_TEXT_BOX_LENGTH } from '../../config/drawing';
 import { spacing } from '../../config/tokens';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { runAfterNextFrame } from '../../hooks/drawing/useDisposal';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
@@ -37,11 +36,7 @@ export function TextComposer({
   const insets = useSafeAreaInsets();
   const { isLargeText } = useAppTheme();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const inputRef = useRef<TextInput>(null);
   useBackHandler(onDone);
-
-  // The tap that opened the field must finish first, or it takes the focus back.
-  useEffect(() => runAfterNextFrame(() => inputRef.current?.focus()), []);
 
   function openHelp(): void {
     Keyboard.dismiss();
@@ -58,7 +53,7 @@ export function TextComposer({
               placeholder={isLargeText ? undefined : t('drawing.text.placeholder')}
               value={text}
               onChangeText={onChangeText}
-              ref={inputRef}
+              autoFocus
               multiline
               maxLength={MAX_TEXT_BOX_LENGTH}
               maxCharacterCount={text.length > COUNTER_THRESHOLD ? MAX_TEXT_BOX_LENGTH : undefined}
