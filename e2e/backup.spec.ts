@@ -72,6 +72,7 @@ async function addEveryBlockKind(page: Page) {
   await addBlock(page, 'grid');
   await typeFromCell(page, 0, 1, '12');
   await page.getByTestId('grid-done').click();
+  await page.getByTestId('grid-editor').waitFor({ state: 'detached' });
 }
 
 /** Starts on Folders and returns what each block shows and announces. */

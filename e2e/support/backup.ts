@@ -2,13 +2,14 @@ import { expect, type Page } from '@playwright/test';
 
 import { getVisible } from '../notebook';
 
-/** Goes back until the tab bar shows. */
+/** Goes back until the tab bar shows. An editor that is saving can close by itself meanwhile. */
 async function returnToTabs(page: Page) {
-  while (!(await getVisible(page, 'tab-settings').isVisible())) {
-    const backButton = await getVisible(page, 'header-back').elementHandle();
-    await backButton?.click();
-    await backButton?.waitForElementState('hidden');
-  }
+  const settingsTab = getVisible(page, 'tab-settings');
+  await expect(async () => {
+    if (await settingsTab.isHidden())
+      await getVisible(page, 'header-back').click({ timeout: 2000 });
+    expect(await settingsTab.isVisible()).toBe(true);
+  }).toPass({ intervals: [100], timeout: 30_000 });
 }
 
 export async function openFoldersTab(page: Page) {

@@ -38,6 +38,7 @@ export async function deleteFolder(page: Page, name: string) {
 
 /** Uses the class's menu when large text has folded the share button into it. */
 export async function openClassExport(page: Page, scope: 'section' | 'class') {
+  await getVisible(page, 'class-menu').waitFor();
   const hasShareButton = await page.getByTestId('class-share').isVisible();
   await page.getByTestId(hasShareButton ? 'class-share' : 'class-menu').click();
   await page.getByTestId(`class-menu-share-${scope}`).click();
