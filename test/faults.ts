@@ -3,6 +3,13 @@ import type { FakeAdapters } from './fakes/createFakeAdapters';
 
 export type Fault = 'kill' | 'full disk';
 
+const FILE_WRITE_METHODS = [
+  'importFile',
+  'writeBytes',
+  'appendBytes',
+  'overwriteBytes',
+  'deleteFile',
+] as const;
 const WRITE_STATEMENT =
   /^\s*(insert|update|delete|create|alter|drop|commit|pragma user_version =)/i;
 
@@ -29,7 +36,7 @@ export async function runWithFault(
 
   const { fileStorage } = adapters;
   const faultyFileStorage = Object.create(fileStorage);
-  for (const method of ['importFile', 'writeBytes', 'appendBytes', 'deleteFile'] as const) {
+  for (const method of FILE_WRITE_METHODS) {
     faultyFileStorage[method] = async (...args: unknown[]) => {
       await beginStep();
       return Reflect.apply(fileStorage[method], fileStorage, args);

@@ -26,10 +26,11 @@ function revokeObjectUrl(path: string): void {
   objectUrls.delete(path);
 }
 
-async function writeFile(path: string, data: Blob, position: number): Promise<void> {
+/** Without `position`, `data` replaces the whole file. */
+async function writeFile(path: string, data: Blob, position?: number): Promise<void> {
   const handle = await getHandle(path, true);
-  const stream = await handle.createWritable({ keepExistingData: position > 0 });
-  await stream.write({ type: 'write', position, data });
+  const stream = await handle.createWritable({ keepExistingData: position !== undefined });
+  await stream.write({ type: 'write', position: position ?? 0, data });
   await stream.close();
   revokeObjectUrl(path);
 }
@@ -46,15 +47,19 @@ export const previewFileStorage: FileStorage = {
   },
 
   async importFile(sourceUri, path) {
-    await writeFile(path, await (await fetch(sourceUri)).blob(), 0);
+    await writeFile(path, await (await fetch(sourceUri)).blob());
   },
 
   async writeBytes(path, bytes) {
-    await writeFile(path, new Blob([bytes.slice()]), 0);
+    await writeFile(path, new Blob([bytes.slice()]));
   },
 
   async appendBytes(path, bytes) {
     await writeFile(path, new Blob([bytes.slice()]), (await findFile(path))?.size ?? 0);
+  },
+
+  async overwriteBytes(path, offset, bytes) {
+    await writeFile(path, new Blob([bytes.slice()]), offset);
   },
 
   async readBytes(path, offset, length) {

@@ -8,6 +8,8 @@ export interface FileStorage {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Appends to the file, creating it and its parent directories if needed. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Replaces the bytes at `offset` in an existing file, and keeps the rest. */
+  overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Reads at most `length` bytes without loading the rest of the file. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   /** Returns null when the file does not exist. */

@@ -9,6 +9,7 @@ import { addCaptureNotice } from './captureNotices';
 import { beginCapture, discardCapture, storeCapturedFile } from './captures';
 import { discardOnFailure, importImage } from './images';
 import type { ServiceContext } from './ServiceContext';
+import { eraseVideoMetadata } from './videoMetadata';
 
 // Android's recorder fails below 50 MiB of free space, and the poster and the block need room too.
 const RESERVED_BYTES = 60_000_000;
@@ -99,6 +100,7 @@ export async function importVideo(
         `durationSec must be at most ${MAX_VIDEO_DURATION_SEC}, got ${durationSec}`,
       );
     }
+    await eraseVideoMetadata(context.adapters.fileStorage, file.localPath);
     await saveVideoBlock(context, file, durationSec, destination);
   });
 }

@@ -46,6 +46,12 @@ export class FakeFileStorage implements FileStorage {
     await this.writeBytes(path, Buffer.concat([this.files.get(path) ?? new Uint8Array(), bytes]));
   }
 
+  async overwriteBytes(path: string, offset: number, bytes: Uint8Array) {
+    const content = new Uint8Array(this.readUri(DOCUMENTS_URI + path));
+    content.set(bytes, offset);
+    await this.writeBytes(path, content);
+  }
+
   async readBytes(path: string, offset: number, length: number) {
     return this.readUri(DOCUMENTS_URI + path).slice(offset, offset + length);
   }

@@ -37,8 +37,8 @@ class FakeMediaPicker implements MediaPicker {
     this.selection.push({ kind: 'photo', uri: this.fileStorage.addExternalFile(bytes, 'jpg') });
   }
 
-  selectVideo(durationSec: number) {
-    const uri = this.fileStorage.addExternalFile(new Uint8Array(1000).fill(1), 'mp4');
+  selectVideo(durationSec: number, bytes: Uint8Array = new Uint8Array(1000).fill(1)) {
+    const uri = this.fileStorage.addExternalFile(bytes, 'mp4');
     this.selection.push({ kind: 'video', uri, mime: 'video/mp4', durationSec });
   }
 

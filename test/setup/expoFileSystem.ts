@@ -7,7 +7,7 @@ export const disk = {
 };
 
 export const Paths = { document: 'file:///documents', availableDiskSpace: 5_000 };
-export const FileMode = { ReadOnly: 'r', Append: 'wa' };
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw', Append: 'wa' };
 
 export class File {
   readonly uri: string;

@@ -39,6 +39,14 @@ it('creates a file and its directory on the first append', async () => {
   expect(disk.files.get(URI)).toEqual([1, 2, 3]);
 });
 
+it('overwrites a byte range and keeps the rest', async () => {
+  await storage.writeBytes(PATH, Uint8Array.of(1, 2, 3, 4));
+
+  await storage.overwriteBytes(PATH, 1, Uint8Array.of(8, 9));
+
+  expect(disk.files.get(URI)).toEqual([1, 8, 9, 4]);
+});
+
 it('reads a byte range and closes the file', async () => {
   await storage.writeBytes(PATH, Uint8Array.of(1, 2, 3, 4));
 

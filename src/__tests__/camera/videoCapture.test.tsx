@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTestClass, pressWhenEnabled, startVideoRecording } from '../../../test/cameraSteps';
+import { createMp4Box } from '../../../test/mp4Files';
 import { pressTestId } from '../../../test/notebookNavigation';
 import { emitAppState } from '../../../test/renderApp';
 
-async function pickVideo(durationSec: number) {
+async function pickVideo(durationSec: number, bytes?: Uint8Array) {
   const app = await openTestClass();
-  app.adapters.mediaPicker.selectVideo(durationSec);
+  app.adapters.mediaPicker.selectVideo(durationSec, bytes);
   await pressTestId('class-add-video');
   await pressTestId('camera-gallery');
   return app;
@@ -220,6 +221,18 @@ describe('the gallery', () => {
     await pickVideo(600.2);
 
     expect(await screen.findByRole('button', { name: 'Video, 10:00' })).toBeOnTheScreen();
+  });
+
+  it('stores a video without its location', async () => {
+    const location = '+40.4168-003.7038/';
+    const movieBox = createMp4Box('moov', createMp4Box('udta', Buffer.from(location)));
+
+    const { adapters } = await pickVideo(12, movieBox);
+
+    await screen.findByRole('button', { name: 'Video, 0:12' });
+    const storedText = Buffer.concat([...adapters.fileStorage.files.values()]).toString();
+    expect(storedText).toContain('moov');
+    expect(storedText).not.toContain(location);
   });
 
   it('refuses a longer video and deletes its copy', async () => {

@@ -50,6 +50,13 @@ export const nativeFileStorage: FileStorage = {
     withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
   },
 
+  async overwriteBytes(path, offset, bytes) {
+    withHandle(getFile(path), FileMode.ReadWrite, (handle) => {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    });
+  },
+
   async readBytes(path, offset, length) {
     return withHandle(getFile(path), FileMode.ReadOnly, (handle) => {
       handle.offset = offset;
