@@ -5,20 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '../config/tokens';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 
-type BottomBarProps = {
-  /** Blends the bar into the screen's background. */
-  isPlain?: boolean;
-  children: ReactNode;
-};
-
-export function BottomBar({ isPlain = false, children }: BottomBarProps): ReactNode {
+export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
     <View
       style={[
-        isPlain ? styles.plainBar : styles.bar,
+        styles.bar,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
@@ -29,7 +23,6 @@ export function BottomBar({ isPlain = false, children }: BottomBarProps): ReactN
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
-  plainBar: { backgroundColor: colors.background },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

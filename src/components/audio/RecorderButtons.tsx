@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    columnGap: isLargeText ? spacing.sm : spacing.xxxl,
+    columnGap: isLargeText ? spacing.sm : spacing.xl,
   },
   button: { minWidth: 84, alignItems: 'center', gap: spacing.xs },
   circle: {

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import { useAppTheme } from '../../context/AppThemeContext';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { MAX_RECORDING_SEC } from '../../services/audioRecording';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordedSeconds, selectRecordingStatus } from '../../store/recordingSlice';
@@ -18,12 +19,13 @@ const TIMER_FONT_SIZE = 64;
 export function RecordingProgress(): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useAppTheme();
+  const isCompact = useIsPhoneLandscape() || isLargeText;
   const status = useAppSelector(selectRecordingStatus);
   const bookmarksMs = useAppSelector((state) => state.recording.bookmarksMs);
   const isLive = status === 'recording';
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, isLargeText && styles.compactContent]}>
+    <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
       <Badge
         label={t(`audio.status.${status === 'idle' ? 'starting' : status}`)}
         icon={isLive ? 'ellipse' : 'ellipse-outline'}

@@ -2,14 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_CONTENT_WIDTH, spacing } from '../../config/tokens';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDialog } from '../../hooks/useDialog';
 import type { PhotoCapture } from '../../hooks/usePhotoCapture';
 import type { SourceImage } from '../../services/images';
 import type { CropRect } from '../../types/image';
 import { NO_EDIT, rotateEdit, type CropEdge } from '../../utils/crop';
-import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
+import { ControlsLayout } from '../ControlsLayout';
 import { HeaderSaveButton } from '../HeaderSaveButton';
 import { ScreenHeader } from '../ScreenHeader';
 import { DarkScreen } from '../viewer/DarkScreen';
@@ -67,8 +68,8 @@ export function CropEditor({ source, capture }: CropEditorProps): ReactElement {
       }
     />
   );
-  const footer = (
-    <BottomBar isPlain>
+  const controls = (
+    <View style={styles.controls}>
       {selectedEdge && (
         <CropEdgeButtons
           crop={edit.crop}
@@ -108,16 +109,30 @@ export function CropEditor({ source, capture }: CropEditorProps): ReactElement {
           testID="crop-save-all"
         />
       )}
-    </BottomBar>
+    </View>
   );
 
   return (
-    <DarkScreen header={header} footer={footer} testID="crop-editor">
-      <CropCanvas source={source} edit={edit} selectedEdge={selectedEdge} onCropChange={setCrop} />
+    <DarkScreen header={header} testID="crop-editor">
+      <ControlsLayout controls={controls}>
+        <CropCanvas
+          source={source}
+          edit={edit}
+          selectedEdge={selectedEdge}
+          onCropChange={setCrop}
+        />
+      </ControlsLayout>
     </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
   tools: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

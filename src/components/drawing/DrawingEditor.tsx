@@ -8,6 +8,7 @@ import { useDrawingEditor } from '../../hooks/drawing/useDrawingEditor';
 import { useDrawingExit } from '../../hooks/drawing/useDrawingExit';
 import { useDrawingWriter } from '../../hooks/drawing/useDrawingWriter';
 import { usePaper } from '../../hooks/drawing/usePaper';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { OpenedDrawing } from '../../services/drawing/openDrawing';
 import type { BlockEditorParams } from '../../types/routes';
@@ -19,6 +20,7 @@ import { ScreenHeader } from '../ScreenHeader';
 import { DrawingCanvas } from './DrawingCanvas';
 import { DrawingToolbar } from './DrawingToolbar';
 import { PaperSheet } from './PaperSheet';
+import { SideToolbar } from './SideToolbar';
 
 type DrawingEditorProps = { params: BlockEditorParams; opened: OpenedDrawing };
 
@@ -32,6 +34,7 @@ export function DrawingEditor({ params, opened }: DrawingEditorProps): ReactNode
   const writer = useDrawingWriter(params, opened, editor.drawing, paper.photo);
   const { isSaving, saveAndClose } = useDrawingExit(params.target.classId, writer);
   const [isPaperSheetOpen, setIsPaperSheetOpen] = useState(false);
+  const hasSideToolbar = useIsPhoneLandscape();
 
   const restoredMessage = opened.editable.draft && t('drawing.draft.restored');
   useEffect(() => {
@@ -64,16 +67,21 @@ export function DrawingEditor({ params, opened }: DrawingEditorProps): ReactNode
     </ScreenHeader>
   );
 
+  const toolbar = <DrawingToolbar editor={editor} onOpenPaper={() => setIsPaperSheetOpen(true)} />;
+
   return (
     <>
       <Screen
         header={header}
-        footer={<DrawingToolbar editor={editor} onOpenPaper={() => setIsPaperSheetOpen(true)} />}
+        footer={!hasSideToolbar && toolbar}
         isFullWidth
         testID="drawing-editor"
       >
         <RecordingBar />
-        <DrawingCanvas editor={editor} photo={paper.photo?.image ?? null} fonts={opened.fonts} />
+        <View style={styles.columns}>
+          <DrawingCanvas editor={editor} photo={paper.photo?.image ?? null} fonts={opened.fonts} />
+          {hasSideToolbar && <SideToolbar>{toolbar}</SideToolbar>}
+        </View>
       </Screen>
       {(isSaving || paper.isImporting) && (
         // It also takes the touches, since a stroke drawn now would miss the save.
@@ -97,6 +105,7 @@ export function DrawingEditor({ params, opened }: DrawingEditorProps): ReactNode
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
   historyButtons: { flexDirection: 'row', justifyContent: 'center' },
   busyOverlay: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
 }));

@@ -8,6 +8,7 @@ import { ANIMATION_DURATION_MS, radius, spacing } from '../../config/tokens';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { playHaptic } from '../../lib/haptics';
 import { PIN_LENGTH } from '../../types/teacherPin';
@@ -48,6 +49,7 @@ export function PinPad({
   const styles = useStyles();
   const { isLargeText } = useAppTheme();
   const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
+  const isPhoneLandscape = useIsPhoneLandscape();
   const titleRef = useScreenReaderFocus();
   const [pin, setPin] = useState('');
   const describeProgress = (entered: number): string =>
@@ -90,37 +92,44 @@ export function PinPad({
             isScrollable
             testID="pin-pad"
           >
-            <View style={styles.prompt}>
-              {!isCompact && <IconTile icon="school" color="purple" size={72} />}
-              <Text ref={titleRef} role="heading" variant="title" align="center">
-                {title}
-              </Text>
-              <Text
-                variant={isLargeText ? 'caption' : 'body'}
-                color={error ? 'danger' : 'textSecondary'}
-                align="center"
-                testID="pin-message"
-              >
-                {error ?? message}
-              </Text>
-              <View
-                accessible
-                role="img"
-                testID="pin-progress"
-                aria-label={describeProgress(pin.length)}
-                style={styles.dots}
-              >
-                {Array.from({ length: PIN_LENGTH }, (_, index) => (
-                  <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
-                ))}
+            <View style={[styles.body, isPhoneLandscape && styles.columns]}>
+              <View style={[styles.prompt, isPhoneLandscape && styles.fill]}>
+                {!isCompact && <IconTile icon="school" color="purple" size={72} />}
+                <Text ref={titleRef} role="heading" variant="title" align="center">
+                  {title}
+                </Text>
+                <Text
+                  variant={isLargeText ? 'caption' : 'body'}
+                  color={error ? 'danger' : 'textSecondary'}
+                  align="center"
+                  testID="pin-message"
+                >
+                  {error ?? message}
+                </Text>
+                <View
+                  accessible
+                  role="img"
+                  testID="pin-progress"
+                  aria-label={describeProgress(pin.length)}
+                  style={styles.dots}
+                >
+                  {Array.from({ length: PIN_LENGTH }, (_, index) => (
+                    <View
+                      key={index}
+                      style={[styles.dot, index < pin.length && styles.filledDot]}
+                    />
+                  ))}
+                </View>
+              </View>
+              <View style={isPhoneLandscape && styles.fill}>
+                <PinKeypad
+                  disabled={isLocked}
+                  isCompact={isCompact}
+                  onDigit={(digit) => void changePin(pin + digit)}
+                  onDelete={() => void changePin(pin.slice(0, -1))}
+                />
               </View>
             </View>
-            <PinKeypad
-              disabled={isLocked}
-              isCompact={isCompact}
-              onDigit={(digit) => void changePin(pin + digit)}
-              onDelete={() => void changePin(pin.slice(0, -1))}
-            />
             {children}
           </Screen>
         </View>
@@ -131,6 +140,8 @@ export function PinPad({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  body: { flexGrow: 1, gap: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'center' },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   dots: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
   dot: {

@@ -7,7 +7,6 @@ import { Screen } from '../Screen';
 
 type DarkScreenProps = {
   header: ReactNode;
-  footer?: ReactNode;
   testID: string;
   children?: ReactNode;
 };

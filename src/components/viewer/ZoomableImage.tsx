@@ -9,6 +9,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useZoom } from '../../hooks/useZoom';
 import type { Size } from '../../types/image';
 import { fitSize, MIN_ZOOM } from '../../utils/zoom';
+import { ControlsLayout } from '../ControlsLayout';
 import { MissingFileView } from './MissingFileView';
 import { PanButtons } from './PanButtons';
 import { ViewerCaption } from './ViewerCaption';
@@ -45,37 +46,40 @@ export function ZoomableImage({
     Gesture.Simultaneous(zoom.pinchGesture, zoom.panGesture),
   );
 
-  return (
+  const controls = (
     <>
-      <View style={styles.fill}>
-        <GestureDetector gesture={gesture}>
-          <View style={styles.viewport} onLayout={onLayout} testID="viewer-viewport">
-            <Animated.View style={[contentSize, zoom.animatedStyle]} testID="viewer-content">
-              <Image
-                source={{ uri }}
-                placeholder={thumbnailUri}
-                placeholderContentFit="contain"
-                accessible
-                accessibilityLabel={label}
-                contentFit="contain"
-                cachePolicy="none"
-                // Decoding at the view's size would blur the image as soon as it is enlarged.
-                allowDownscaling={false}
-                draggable={false}
-                onError={() => setHasFailed(true)}
-                style={styles.fill}
-              />
-            </Animated.View>
-          </View>
-        </GestureDetector>
-        {zoom.level > MIN_ZOOM && <PanButtons onPan={zoom.panByStep} />}
-      </View>
       {caption !== null && <ViewerCaption caption={caption} />}
       <View style={styles.controls}>
         <ZoomButtons level={zoom.level} onChange={zoom.setLevel} />
         {action}
       </View>
     </>
+  );
+
+  return (
+    <ControlsLayout controls={controls}>
+      <GestureDetector gesture={gesture}>
+        <View style={styles.viewport} onLayout={onLayout} testID="viewer-viewport">
+          <Animated.View style={[contentSize, zoom.animatedStyle]} testID="viewer-content">
+            <Image
+              source={{ uri }}
+              placeholder={thumbnailUri}
+              placeholderContentFit="contain"
+              accessible
+              accessibilityLabel={label}
+              contentFit="contain"
+              cachePolicy="none"
+              // Decoding at the view's size would blur the image as soon as it is enlarged.
+              allowDownscaling={false}
+              draggable={false}
+              onError={() => setHasFailed(true)}
+              style={styles.fill}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {zoom.level > MIN_ZOOM && <PanButtons onPan={zoom.panByStep} />}
+    </ControlsLayout>
   );
 }
 

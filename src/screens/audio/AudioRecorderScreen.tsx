@@ -6,6 +6,7 @@ import { RecorderButtons } from '../../components/audio/RecorderButtons';
 import { RecordingProgress } from '../../components/audio/RecordingProgress';
 import { RecordingStartError } from '../../components/audio/RecordingStartError';
 import { Button } from '../../components/Button';
+import { ControlsLayout } from '../../components/ControlsLayout';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -60,19 +61,21 @@ export function AudioRecorderScreen({
         </StatusView>
       );
     }
+    const buttons = (
+      <View style={[styles.actions, isLargeText && styles.compactActions]}>
+        <RecorderButtons />
+        <Button
+          variant="text"
+          label={t(isLargeText ? 'audio.takeNotesShort' : 'audio.takeNotes')}
+          onPress={() => navigation.goBack()}
+          testID="audio-take-notes"
+        />
+      </View>
+    );
     return (
-      <>
+      <ControlsLayout controls={buttons}>
         <RecordingProgress />
-        <View style={[styles.actions, isLargeText && styles.compactActions]}>
-          <RecorderButtons />
-          <Button
-            variant="text"
-            label={t(isLargeText ? 'audio.takeNotesShort' : 'audio.takeNotes')}
-            onPress={() => navigation.goBack()}
-            testID="audio-take-notes"
-          />
-        </View>
-      </>
+      </ControlsLayout>
     );
   }
 
