@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addBlock, getVisible, openLatestClass } from '../notebook';
+import { denyCapturePermissions } from '../support/camera';
 import type { CatalogueScreen } from '../support/screenCatalogue';
 
 async function openRecorder(page: Page) {
@@ -15,6 +16,18 @@ async function startRecording(page: Page) {
     .filter({ hasNotText: /^0:0[01]$/ })
     .waitFor();
   await page.getByTestId('audio-mark').click();
+}
+
+/** Answers in place of the preview's SQLite worker, as it does on a full disk. */
+function failDatabaseInserts(page: Page) {
+  return page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (request) {
+      if (!request.sql.startsWith('insert')) return postMessage.call(this, request);
+      const data = { errorMessage: 'database or disk is full' };
+      this.dispatchEvent(new MessageEvent('message', { data }));
+    };
+  });
 }
 
 export const screens: CatalogueScreen[] = [
@@ -54,6 +67,15 @@ export const screens: CatalogueScreen[] = [
     },
   },
   {
+    name: 'unsaved',
+    async open(page, t) {
+      await startRecording(page);
+      await failDatabaseInserts(page);
+      await page.getByTestId('audio-stop').click();
+      await page.getByText(t('audio.unsavedTitle')).waitFor();
+    },
+  },
+  {
     name: 'killed',
     async open(page) {
       await startRecording(page);
@@ -64,12 +86,7 @@ export const screens: CatalogueScreen[] = [
   {
     name: 'permission-denied',
     async open(page) {
-      await page.evaluate(() => {
-        const permissionStatus = Object.create({ state: 'denied' });
-        navigator.permissions.query = async () => permissionStatus;
-        navigator.mediaDevices.getUserMedia = () =>
-          Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
-      });
+      await denyCapturePermissions(page);
       await openRecorder(page);
       await page.getByTestId('permission-denied').waitFor();
     },

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
@@ -5,7 +7,7 @@ import { createErrorResponse } from '../../test/backupServer/http';
 import { InMemoryBackupServer, type Fault } from '../../test/backupServer/InMemoryBackupServer';
 import { getVisible, openLatestClass } from '../notebook';
 import { openBackupScreen, openFoldersTab, signIn, submitEmail } from '../support/backup';
-import { deleteStoredFiles } from '../support/camera';
+import { deleteStoredFiles, setPageVisibility } from '../support/camera';
 import type { CatalogueScreen } from '../support/screenCatalogue';
 
 const EMAIL = 'student@example.com';
@@ -62,6 +64,16 @@ async function openBusyQueue(page: Page, t: TFunction) {
 async function openSampleClass(page: Page) {
   await openFoldersTab(page);
   await openLatestClass(page);
+}
+
+function deleteClassesOnServer(server: InMemoryBackupServer) {
+  const notebook = server.getNotebook(EMAIL);
+  for (const record of [...notebook.records.values()]) {
+    if (record.type === 'classEntry') {
+      const write = { writeId: randomUUID(), updatedAt: Date.now(), deletedAt: Date.now() };
+      notebook.store({ ...record, ...write, baseRevision: record.revision });
+    }
+  }
 }
 
 export const screens: CatalogueScreen[] = [
@@ -122,6 +134,18 @@ export const screens: CatalogueScreen[] = [
       await openSignedIn(page, [{ route: UPLOAD_ROUTE, response }]);
       await openSampleClass(page);
       await getVisible(page, 'block-upload-retry').first().scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'class-deleted-elsewhere',
+    options,
+    async open(page, t) {
+      const server = await openCompleteBackup(page, t);
+      await openSampleClass(page);
+      deleteClassesOnServer(server);
+      await setPageVisibility(page, 'hidden');
+      await setPageVisibility(page, 'visible');
+      await page.getByText(t('notebook.class.missingTitle')).waitFor();
     },
   },
   {

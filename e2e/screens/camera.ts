@@ -5,6 +5,7 @@ import { addBlock, getVisible, openLatestClass } from '../notebook';
 import {
   deleteStoredFiles,
   denyCapturePermissions,
+  failFileWrites,
   openCamera,
   pickFiles,
   readStoredImage,
@@ -113,6 +114,16 @@ export const screens: CatalogueScreen[] = [
       await setPageVisibility(page, 'hidden');
       await setPageVisibility(page, 'visible');
       await page.getByTestId('dialog').waitFor();
+    },
+  },
+  {
+    name: 'video-unsaved',
+    async open(page, t) {
+      await openLatestClass(page);
+      await recordVideoFor(page, 1);
+      await failFileWrites(page);
+      await page.getByTestId('camera-shutter').click();
+      await page.getByText(t('camera.saveFailed.title')).waitFor();
     },
   },
   {

@@ -68,6 +68,14 @@ export async function readStoredImage(page: Page, blockImage: Locator) {
   return Buffer.from(base64, 'base64');
 }
 
+/** Makes every later file write fail as it does on a full disk. */
+export function failFileWrites(page: Page) {
+  return page.evaluate(() => {
+    FileSystemFileHandle.prototype.createWritable = () =>
+      Promise.reject(new DOMException('No space left on device', 'QuotaExceededError'));
+  });
+}
+
 export function deleteStoredFiles(page: Page) {
   return page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
