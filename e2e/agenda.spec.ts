@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createFolder } from './notebook';
+import { setPageVisibility } from './support/camera';
 import { openApp } from './support/openApp';
 
 test.use({ timezoneId: 'Europe/Madrid' });
@@ -60,4 +61,23 @@ test('an item due after the clocks change keeps its time and fires at it', async
 
   await advanceClockTo(page, '2027-03-28T09:00:01+02:00');
   await expect(page.getByTestId('preview-notification')).toContainText('Hand in essay');
+});
+
+test.describe('after a change of time zone', () => {
+  // Chromium allows one override at a time, and this test changes its own.
+  test.use({ timezoneId: [async ({}, provide) => provide(undefined), { scope: 'test' }] });
+
+  test('a reminder fires at the time that the list shows', async ({ page }) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Madrid' });
+    await createItem(page, '2027-01-11T09:00:00+01:00', { date: '2027-01-11', time: '18:00' });
+
+    await setPageVisibility(page, 'hidden');
+    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Atlantic/Canary' });
+    await setPageVisibility(page, 'visible');
+
+    await expect(page.getByTestId('agenda-row')).toContainText('Today, 17:00');
+    await advanceClockTo(page, '2027-01-11T17:00:01Z');
+    await expect(page.getByTestId('preview-notification')).toContainText('17:00');
+  });
 });
