@@ -1,10 +1,18 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test as baseTest, type Page } from '@playwright/test';
 
 import { createFolder } from './notebook';
 import { setPageVisibility } from './support/camera';
 import { openApp } from './support/openApp';
 
-test.use({ timezoneId: 'Europe/Madrid' });
+// Playwright's `timezoneId` option cannot change during a test.
+const test = baseTest.extend<{ setTimeZone: (timezoneId: string) => Promise<unknown> }>({
+  async setTimeZone({ page }, provide) {
+    const session = await page.context().newCDPSession(page);
+    await provide((timezoneId) => session.send('Emulation.setTimezoneOverride', { timezoneId }));
+  },
+});
+
+test.beforeEach(({ setTimeZone }) => setTimeZone('Europe/Madrid'));
 
 async function createItem(page: Page, now: string, due: { date: string; time: string }) {
   await page.clock.install({ time: new Date(now) });
@@ -63,21 +71,17 @@ test('an item due after the clocks change keeps its time and fires at it', async
   await expect(page.getByTestId('preview-notification')).toContainText('Hand in essay');
 });
 
-test.describe('after a change of time zone', () => {
-  // Chromium allows one override at a time, and this test changes its own.
-  test.use({ timezoneId: [async ({}, provide) => provide(undefined), { scope: 'test' }] });
+test('a reminder fires at the listed time after a change of time zone', async ({
+  page,
+  setTimeZone,
+}) => {
+  await createItem(page, '2027-01-11T09:00:00+01:00', { date: '2027-01-11', time: '18:00' });
 
-  test('a reminder fires at the time that the list shows', async ({ page }) => {
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Madrid' });
-    await createItem(page, '2027-01-11T09:00:00+01:00', { date: '2027-01-11', time: '18:00' });
+  await setPageVisibility(page, 'hidden');
+  await setTimeZone('Atlantic/Canary');
+  await setPageVisibility(page, 'visible');
 
-    await setPageVisibility(page, 'hidden');
-    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Atlantic/Canary' });
-    await setPageVisibility(page, 'visible');
-
-    await expect(page.getByTestId('agenda-row')).toContainText('Today, 17:00');
-    await advanceClockTo(page, '2027-01-11T17:00:01Z');
-    await expect(page.getByTestId('preview-notification')).toContainText('17:00');
-  });
+  await expect(page.getByTestId('agenda-row')).toContainText('Today, 17:00');
+  await advanceClockTo(page, '2027-01-11T17:00:01Z');
+  await expect(page.getByTestId('preview-notification')).toContainText('17:00');
 });
