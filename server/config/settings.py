@@ -168,8 +168,10 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
-            # socket_timeout must exceed the 5 s for which channels-redis blocks on a read.
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "socket_connect_timeout": 1}],
+            # With a socket_timeout, redis-py sends through asyncio.wait_for, which loses
+            # cancellations on Python 3.11: a closed WebSocket's task then never ends. TCP
+            # keepalive, on by default, detects a lost connection instead.
+            "hosts": [{"address": REDIS_URL, "socket_timeout": None, "socket_connect_timeout": 1}],
             "prefix": f"{REDIS_KEY_PREFIX}:live",
         },
     }

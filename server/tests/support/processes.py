@@ -84,7 +84,10 @@ def run_module(arguments, environment, log_path, port=None):
         yield service
     finally:
         process.terminate()
-        process.wait(TIMEOUT_SECONDS)
+        try:
+            process.wait(TIMEOUT_SECONDS)
+        finally:
+            process.kill()
 
 
 def run_api(environment, log_directory):
