@@ -11,7 +11,7 @@ export function ViewerCaption({ caption }: { caption: string }): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
   return (
-    <ScrollView style={[styles.scroller, { maxHeight }]}>
+    <ScrollView nestedScrollEnabled style={[styles.scroller, { maxHeight }]}>
       <Text align="center" style={styles.text}>
         {caption}
       </Text>
